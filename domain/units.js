@@ -2,6 +2,11 @@ import { normalizeNumericText, parseNumber, parseQuantity, roundTo } from "./num
 
 /** @typedef {"metric" | "imperial"} UnitSystem */
 
+export const UNIT_SYSTEM_OPTIONS = [
+  { value: "metric", label: "Metric" },
+  { value: "imperial", label: "Imperial" },
+];
+
 const METRES_PER_INCH = 0.0254;
 const METRES_PER_FOOT = 0.3048;
 const M2_PER_FT2 = METRES_PER_FOOT ** 2;
@@ -105,9 +110,10 @@ const U_SI_PER_IMPERIAL = 5.678263;
 const BTU_PER_WATT_HOUR = 3.412142;
 
 /** Formats area × U × ΔT. The imperial product is in Btu/h, so it is stated next to the factors. */
-export function formatHeatLossFactors({ areaM2, uValue, deltaK, watts }, unitSystem) {
+export function formatHeatLossFactors({ areaM2, uValue, isAssumed, deltaK, watts }, unitSystem) {
+  const uLabel = isAssumed ? "assumed U" : "U";
   const area = formatArea(areaM2, unitSystem);
-  if (unitSystem !== "imperial") return `${area} × U ${uValue.toFixed(2)} × ${roundTo(deltaK, 1)} K`;
+  if (unitSystem !== "imperial") return `${area} × ${uLabel} ${uValue.toFixed(2)} × ${roundTo(deltaK, 1)} K`;
   const imperialU = (uValue / U_SI_PER_IMPERIAL).toFixed(3);
-  return `${area} × U ${imperialU} × ${roundTo(deltaK * 1.8, 1)} °F = ${Math.round(watts * BTU_PER_WATT_HOUR)} Btu/h`;
+  return `${area} × ${uLabel} ${imperialU} × ${roundTo(deltaK * 1.8, 1)} °F = ${Math.round(watts * BTU_PER_WATT_HOUR)} Btu/h`;
 }

@@ -81,6 +81,7 @@ const ROWS_BY_CATEGORY = {
     ["garage-door-opener", "Garage door opener", 875],
     ["hair-dryer", "Hair dryer", 1538],
     ["vacuum-cleaner", "Vacuum cleaner", 1220],
+    ["other", "Other equipment", null],
   ],
 };
 

@@ -4,7 +4,12 @@ import { formatArea, formatLength } from "../units.js";
 import { MAX_NOTE_LENGTH } from "./attributes.js";
 import { COMPONENT_TYPES, CUT_OUT_TYPES, isHorizontalType } from "./types.js";
 
-/** @typedef {Pick<import("./types.js").Component, "type" | "typed" | "attributes" | "assetId">} ComponentEdit */
+/**
+ * @typedef {Pick<import("./types.js").Component, "type" | "typed" | "attributes" | "assetId">} ComponentEdit
+ *
+ * @typedef {null | number | string} MeasurementInput null for the scanned value, a number for an untouched typed
+ *   value, and a string while it is being edited. An untouched field is never parsed from its rounded display text.
+ */
 
 export const MEASUREMENT_KEYS = ["widthM", "heightM", "areaM2"];
 
@@ -17,39 +22,40 @@ export function getMeasurementLabel(key, type) {
   return type === "wall" ? "Gross area" : "Area";
 }
 
+/** Returns the value that the field for `key` shows. The area field holds the gross area. */
+export const getMeasurement = (component, key) => component[key === "areaM2" ? "grossAreaM2" : key];
+
+export const describeNetArea = ({ grossAreaM2, cutOutAreaM2, areaM2 }, unitSystem) =>
+  `${formatArea(grossAreaM2, unitSystem)} − ${formatArea(cutOutAreaM2, unitSystem)} cut-outs = ${formatArea(areaM2, unitSystem)} net`;
+
 const mapMeasurements = (getValue) => Object.fromEntries(MEASUREMENT_KEYS.map((key) => [key, getValue(key)]));
+const omitNulls = (object) => Object.fromEntries(Object.entries(object).filter(([, value]) => value !== null));
 
-/** Returns the form's initial values. A measurement is null until it is typed. */
-export function createFormValues({ type, typed, attributes, assetId }, unitSystem) {
-  const formatTyped = (key) => (typed[key] === undefined ? null : formatMeasurement(key, typed[key], unitSystem));
-  return { type, typed: mapMeasurements(formatTyped), attributes: { insulationNote: "", ...attributes }, assetId };
-}
+export const createFormValues = ({ type, typed, attributes, assetId }) => ({
+  type,
+  typed: mapMeasurements((key) => typed[key] ?? null),
+  attributes: { insulationNote: "", ...attributes },
+  assetId,
+});
 
-/** Returns a schema that converts the form's measurement texts to `Component.typed`. */
-export function createTypedMeasurementsSchema(component, unitSystem) {
-  const initialTexts = createFormValues(component, unitSystem).typed;
-  const createMeasurementSchema = (key) => {
-    const textSchema = (key === "areaM2" ? createAreaTextSchema : createLengthTextSchema)(unitSystem);
-    // The displayed text is rounded, so an untouched field is replaced by its exact stored value.
-    const exactText = `${component.typed[key]} ${key === "areaM2" ? "m2" : "m"}`;
-    return z.preprocess(
-      (text) => (text !== null && text === initialTexts[key] ? exactText : text),
-      textSchema.nullable(),
-    );
-  };
-  return z
-    .object(mapMeasurements(createMeasurementSchema))
-    .transform((typed) => Object.fromEntries(Object.entries(typed).filter(([, value]) => value !== null)));
-}
+const createMeasurementSchemas = (unitSystem) =>
+  mapMeasurements((key) => (key === "areaM2" ? createAreaTextSchema : createLengthTextSchema)(unitSystem).nullable());
+
+const MEASUREMENT_SCHEMAS = {
+  metric: createMeasurementSchemas("metric"),
+  imperial: createMeasurementSchemas("imperial"),
+};
+
+/** Converts MeasurementInputs to `Component.typed` for a preview, leaving out those that are not valid yet. */
+export const parseValidMeasurements = (inputs, unitSystem) =>
+  omitNulls(mapMeasurements((key) => MEASUREMENT_SCHEMAS[unitSystem][key].safeParse(inputs[key]).data ?? null));
 
 /** Returns a schema that converts form values to a ComponentEdit. */
-export const createComponentFormSchema = (component, unitSystem) =>
+export const createComponentFormSchema = (unitSystem) =>
   z.object({
     type: z.enum(COMPONENT_TYPES),
-    typed: createTypedMeasurementsSchema(component, unitSystem),
-    attributes: z.looseObject({
-      insulationNote: createTextSchema({ maxLength: MAX_NOTE_LENGTH, isMultiline: true }).optional(),
-    }),
+    typed: z.object(MEASUREMENT_SCHEMAS[unitSystem]).transform(omitNulls),
+    attributes: z.looseObject({ insulationNote: createTextSchema({ maxLength: MAX_NOTE_LENGTH, isMultiline: true }) }),
     assetId: z.string().nullable(),
   });
 

@@ -1,8 +1,10 @@
-import { listAreaComponents, REVIEW_CONFIDENCE } from "./measure.js";
+import { listAreaComponents, resolveComponents, REVIEW_CONFIDENCE } from "./measure.js";
 
 const HIGH_CONFIDENCE = 0.75;
 
 export const isToCheck = (component) => component.needsReview && !component.confirmed && !component.isExcluded;
+
+export const countToCheck = (areas) => listAreaComponents(areas).filter(isToCheck).length;
 
 /** @returns {"excluded" | "confirmed" | "toCheck" | "detected"} */
 export function getReviewState(component) {
@@ -25,6 +27,13 @@ export function describeConfidence({ confidence }) {
   if (confidence < REVIEW_CONFIDENCE) return "Low confidence";
   return confidence < HIGH_CONFIDENCE ? "Medium confidence" : "High confidence";
 }
+
+/** Lists the components that hold something the auditor entered, which a rescan would replace. */
+export const listEditedComponents = (area) =>
+  resolveComponents(area.components).filter(
+    ({ confirmed, isExcluded, isAdded, attributes }) =>
+      confirmed || isExcluded || isAdded || Object.keys(attributes).length > 0,
+  );
 
 /** The components that "Save and next" visits: every surface, and the objects that need review. */
 const listReviewQueue = (areas) =>

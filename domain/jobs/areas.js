@@ -151,13 +151,6 @@ export function discardArea(record, areaId) {
   return { ...released, areas: released.areas.filter((area) => area.id !== areaId) };
 }
 
-/** Counts the components whose form entries a rescan would replace. */
-export const countFormEntries = (area) =>
-  area.components.filter(
-    ({ confirmed, isExcluded, isAdded, attributes }) =>
-      confirmed || isExcluded || isAdded || Object.keys(attributes).length > 0,
-  ).length;
-
 const hasContent = (area) => area.scannedAt !== null || area.autosave !== null || area.assets.length > 0;
 
 export const countUnsentAreas = (record) =>

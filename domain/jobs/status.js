@@ -33,4 +33,6 @@ export function getNextStatus(status, eventType) {
   return ignoredIn.includes(status) ? status : null;
 }
 
-export const formatRoomProgress = (doneCount, totalCount) => `${doneCount}/${totalCount} rooms`;
+/** Returns text such as "3/7 rooms", or null for a job without planned rooms. */
+export const formatRoomProgress = (plannedRooms) =>
+  plannedRooms.length > 0 ? `${plannedRooms.filter((room) => room.done).length}/${plannedRooms.length} rooms` : null;

@@ -2,7 +2,7 @@ import { groupBy, sumBy } from "../collections.js";
 import { listAreaComponents } from "../components/measure.js";
 import { COMPONENT_TYPES } from "../components/types.js";
 import { computeRingsArea, doBoundsOverlap, intersectRings } from "../geometry/polygons.js";
-import { compareStrings } from "../text.js";
+import { compareStrings, formatCount } from "../text.js";
 import { getFootprint } from "./plan.js";
 
 function listSharedAreas(surfaces) {
@@ -46,6 +46,11 @@ export const TOTAL_LABELS = {
   door: "Doors",
   ceiling: "Ceiling",
 };
+
+export const describeCounts = (totals) =>
+  COMPONENT_TYPES.filter((type) => totals[type].count > 0)
+    .map((type) => formatCount(totals[type].count, type))
+    .join(", ");
 
 /** @returns {Record<string, { count: number, areaM2: number }>} Keyed by component type. */
 export function computeTotals(areas) {

@@ -13,6 +13,12 @@ import { isUnderObserved } from "./coverage.js";
  * @property {import("../report/plan.js").Plan} plan
  */
 
+/** Returns the camera's plan position and its heading, clockwise from the top. A camera looks along its local -Z. */
+export const locateCamera = (transform) => ({
+  point: [transform[12], -transform[14]],
+  headingDegrees: (Math.atan2(-transform[8], transform[10]) * 180) / Math.PI,
+});
+
 /** @returns {LiveSummary} */
 export function summarizeCoverage(shell) {
   const toSegment = (geometry, kind) => ({ kind, points: projectBaseline(geometry, WORLD_PLAN) });

@@ -33,12 +33,13 @@ export function createRangeSchema({ min, max }, { isInteger = false, message } =
   return (isInteger ? z.int(rangeMessage) : z.number(rangeMessage)).min(min, rangeMessage).max(max, rangeMessage);
 }
 
-/** Parses a text field with `parseText`, then validates the result with `numberSchema`. */
+/** Parses a text field with `parseText`, then validates the result with `numberSchema`. A number is not parsed. */
 export const createNumberTextSchema = (numberSchema, parseText = parseNumber) =>
   z
-    .string()
-    .transform((text, context) => {
-      const { value, error } = parseText(text);
+    .union([z.string(), z.number()])
+    .transform((input, context) => {
+      if (typeof input === "number") return input;
+      const { value, error } = parseText(input);
       if (!error) return value;
       context.addIssue(error);
       return z.NEVER;

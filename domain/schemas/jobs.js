@@ -4,6 +4,7 @@ import { LEVEL_RANGE, LIMITS, OUTDOOR_RANGE_C } from "../limits.js";
 import {
   createNumberTextSchema,
   createRangeSchema,
+  createTemperatureTextSchema,
   createTextSchema,
   idSchema,
   normalizeText,
@@ -21,6 +22,9 @@ export const designTemperatureSchema = z.object({
   city: createTextSchema({ maxLength: 100 }).nullable(),
   outdoorC: createRangeSchema(OUTDOOR_RANGE_C),
 });
+
+export const createTemperatureFormSchema = (unitSystem) =>
+  z.object({ outdoorC: createTemperatureTextSchema(unitSystem) });
 
 export const newBuildingSchema = z.object({ addressLabel: addressSchema });
 

@@ -1,0 +1,29 @@
+import "./global.css";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { LayoutProvider } from "./src/components/LayoutProvider.js";
+import { SessionGate } from "./src/navigation/SessionGate.js";
+import { AppContext } from "./src/state/hooks.js";
+import { createSessionStore } from "./src/state/sessionStore.js";
+
+/** @param {import("./src/device/interfaces.js").Device} device */
+export function createApp(device) {
+  const appContext = { device, sessionStore: createSessionStore(device) };
+  appContext.sessionStore.getState().restoreSession();
+
+  return function App() {
+    return (
+      <AppContext value={appContext}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <LayoutProvider>
+              <StatusBar style="auto" />
+              <SessionGate />
+            </LayoutProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </AppContext>
+    );
+  };
+}

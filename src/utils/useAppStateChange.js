@@ -1,0 +1,10 @@
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+export function useAppStateChange(listener) {
+  const handleChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) => handleChange(appState));
+    return () => subscription.remove();
+  }, []);
+}
