@@ -1,4 +1,5 @@
 import "./global.css";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -11,6 +12,8 @@ import { createSessionStore } from "./src/state/sessionStore.js";
 export function createApp(device) {
   const appContext = { device, sessionStore: createSessionStore(device) };
   appContext.sessionStore.getState().restoreSession();
+  // Without this, the first icon that is shown is blank until the font has loaded.
+  Ionicons.loadFont();
 
   return function App() {
     return (

@@ -5,7 +5,7 @@ import { appLock } from "./device/appLock.js";
 import { camera } from "./device/camera.js";
 import { controls } from "./device/controls.js";
 import { scanner, ScannerView } from "./device/scanner.js";
-import { files, keychain } from "./device/storage.js";
+import { files, keychain, listPathsUnder } from "./device/storage.js";
 import { Workbench } from "./panel/Workbench.js";
 
 // Without a port, the API is served from the page's own origin, as it is in the browser tests.
@@ -14,7 +14,7 @@ const apiUrl = `${location.protocol}//${location.hostname}:${process.env.EXPO_PU
 const App = createApp({ ...createCommonAdapters(apiUrl), appLock, camera, files, keychain, scanner, ScannerView });
 
 // The dev panel's controls, for browser tests and the console.
-globalThis.sillmarkDev = { controls, scanner };
+globalThis.sillmarkDev = { controls, scanner, files, listPathsUnder };
 
 registerRootComponent(() => (
   <Workbench>

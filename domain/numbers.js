@@ -16,6 +16,11 @@ export const normalizeNumericText = (text) =>
     .trim()
     .toLowerCase();
 
+/** `digits` has one separator, which could group thousands or mark decimals. */
+export const createAmbiguityError = (digits) => ({
+  error: `“${digits}” is ambiguous. Type ${digits.replace(/[.,]/, "")} or ${Number(digits.replace(",", "."))}.`,
+});
+
 function removeDigitGrouping(digits) {
   if (/^\d{1,3}( \d{3})+([.,]\d*)?$/.test(digits)) return digits.replace(/ /g, "");
   if (/^\d{1,3}((,\d{3})+\.\d*|(,\d{3}){2,})$/.test(digits)) return digits.replace(/,/g, "");
@@ -30,11 +35,7 @@ function removeDigitGrouping(digits) {
 export function parseNumber(text) {
   const [, sign, digits] = normalizeNumericText(text).match(/^([+-]?) ?(.*)$/);
   if (digits === "") return { error: "Enter a number." };
-  if (/^[1-9]\d{0,2},\d{3}$/.test(digits)) {
-    const asInteger = digits.replace(",", "");
-    const asDecimal = Number(digits.replace(",", "."));
-    return { error: `“${digits}” is ambiguous. Type ${asInteger} or ${asDecimal}.` };
-  }
+  if (/^[1-9]\d{0,2},\d{3}$/.test(digits)) return createAmbiguityError(digits);
   const decimalText = removeDigitGrouping(digits).replace(",", ".");
   if (!/^(\d{1,15}(\.\d*)?|\.\d+)$/.test(decimalText)) return NOT_A_NUMBER;
   const magnitude = Number(decimalText);

@@ -1,4 +1,4 @@
-import { normalizeNumericText, parseNumber, parseQuantity, roundTo } from "./numbers.js";
+import { createAmbiguityError, normalizeNumericText, parseNumber, parseQuantity, roundTo } from "./numbers.js";
 
 /** @typedef {"metric" | "imperial"} UnitSystem */
 
@@ -84,7 +84,11 @@ export const parseTemperature = (text, unitSystem) =>
 
 const WATT = { pattern: /(?<!k)(w|watts?)$/, convert: (value) => value };
 const KILOWATT = { pattern: /kw$/, convert: (value) => value * 1000 };
-export const parsePower = (text) => parseQuantity(text, [WATT, KILOWATT]);
+export function parsePower(text) {
+  // Some rating plates group thousands with a point, and no appliance is rated to a thousandth of a watt.
+  const digits = normalizeNumericText(text).match(/^([1-9]\d{0,2}\.\d{3}) ?w?$/)?.[1];
+  return digits ? createAmbiguityError(digits) : parseQuantity(text, [WATT, KILOWATT]);
+}
 
 const EIGHTHS = ["", " 1/8", " 1/4", " 3/8", " 1/2", " 5/8", " 3/4", " 7/8"];
 

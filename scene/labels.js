@@ -6,7 +6,7 @@ import { getShapeBounds } from "../domain/geometry/shapes.js";
 import { formatLength } from "../domain/units.js";
 import { isPartCulled } from "./parts.js";
 
-/** @typedef {{ id: string, text: string, tone: string, position: Vector3, part?: import("./parts.js").Part }} Label */
+/** @typedef {{ id: string, text: string, tone: string, position: Vector3, repelFrom?: Vector3, part?: import("./parts.js").Part }} Label */
 
 export const LABEL_HEIGHT_PX = 22;
 
@@ -69,7 +69,7 @@ export function listSuggestionLabels(parts, suggestions) {
       const { id, type, heightM } = part.component;
       const position = part.boundingSphere.center.clone();
       if (type === "wall") position.y += heightM / 2;
-      return { id, text: `${labelsById.get(id)}?`, tone: "indigo", position, part };
+      return { id, text: `${labelsById.get(id)}?`, tone: "filledIndigo", position, part };
     });
 }
 

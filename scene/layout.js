@@ -2,6 +2,7 @@ import { Box3, Matrix4, Vector3 } from "three";
 import { groupBy } from "../domain/collections.js";
 import { listActiveComponents } from "../domain/components/measure.js";
 import { toMatrix, transformPoints } from "../domain/geometry/shapes.js";
+import { createTimeSlicer } from "../domain/timeSlicer.js";
 import { getPart } from "./parts.js";
 
 const FRAME_GAP_M = 2;
@@ -26,11 +27,8 @@ function measureAreas(areas, rotation) {
   return new Box3().setFromArray(points.flat());
 }
 
-/**
- * Positions areas in the scene. Areas of one frame keep their relative positions; other frames go beside them in rows.
- * @returns {{ area: object, placement: Matrix4, isAligned: boolean, parts: import("./parts.js").Part[] }[]}
- */
-export function layOutAreas(areas) {
+/** Areas of one frame keep their relative positions; other frames go beside them in rows. */
+function placeAreas(areas) {
   const frames = [
     ...groupBy(
       areas.filter((area) => area.components.length > 0),
@@ -55,7 +53,22 @@ export function layOutAreas(areas) {
       area,
       placement,
       isAligned: frameIndex === 0,
-      parts: listActiveComponents(area.components).map((component) => getPart(component, placement)),
     }));
   });
+}
+
+const listParts = ({ area, placement }) =>
+  listActiveComponents(area.components).map((component) => getPart(component, placement));
+
+/** @returns {{ area: object, placement: Matrix4, isAligned: boolean, parts: import("./parts.js").Part[] }[]} */
+export const layOutAreas = (areas) => placeAreas(areas).map((placed) => ({ ...placed, parts: listParts(placed) }));
+
+/** Builds and caches the parts in short slices, so that a later layOutAreas of the same areas does not have to. */
+export async function prebuildParts(areas, signal) {
+  const yieldIfDue = createTimeSlicer();
+  for (const placed of placeAreas(areas)) {
+    await yieldIfDue();
+    if (signal?.aborted) return;
+    listParts(placed);
+  }
 }

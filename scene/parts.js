@@ -143,12 +143,18 @@ function buildPart(component, placement) {
   };
 }
 
+// A component has a different placement in its own area's view, its level's and the building's.
+const MAX_CACHED_PLACEMENTS = 3;
 const partCache = new WeakMap();
 
 /** @returns {Part} The same object for as long as the component and its placement are unchanged. */
 export function getPart(component, placement) {
-  if (!partCache.get(component)?.placement.equals(placement)) partCache.set(component, buildPart(component, placement));
-  return partCache.get(component);
+  const cachedParts = partCache.get(component) ?? [];
+  const cachedPart = cachedParts.find((candidate) => candidate.placement.equals(placement));
+  if (cachedPart) return cachedPart;
+  const part = buildPart(component, placement);
+  partCache.set(component, [part, ...cachedParts].slice(0, MAX_CACHED_PLACEMENTS));
+  return part;
 }
 
 export const isPartCulled = (part, cameraPosition) => part.cutPlane.distanceToPoint(cameraPosition) < 0;

@@ -4,6 +4,8 @@ import { isPartCulled, VERTEX_STRIDE } from "./parts.js";
 import { isSolidInPlan } from "./views.js";
 
 const MIN_TARGET_PX = 44;
+// Furniture comes in clusters; a full finger's tolerance would cover the wall or floor between the pieces.
+const MIN_OBJECT_TARGET_PX = 24;
 const MAX_TOLERANCE_PX = 16;
 // A cut-out lies in its wall's plane, so a cut-out hit this close behind a wall hit takes precedence.
 const CUT_OUT_PRIORITY_M = 0.2;
@@ -53,8 +55,10 @@ function castRay(ray, targets) {
   );
 }
 
-const getTolerancePx = ({ thicknessM, metresPerPixel }) =>
-  Math.min(MAX_TOLERANCE_PX, (MIN_TARGET_PX - thicknessM / metresPerPixel) / 2);
+function getTolerancePx({ part, thicknessM, metresPerPixel }) {
+  const targetPx = part.component.type === "object" ? MIN_OBJECT_TARGET_PX : MIN_TARGET_PX;
+  return Math.min(MAX_TOLERANCE_PX, (targetPx - thicknessM / metresPerPixel) / 2);
+}
 
 /** Finds the point of the target that is nearest to the ray, moved slightly inside its triangle. */
 function findNearestPoint(ray, target) {

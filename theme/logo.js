@@ -2,6 +2,6 @@
 export const LOGO_PATHS = [
   { d: "M31 62V26a4 4 0 0 1 4-4h30a4 4 0 0 1 4 4v36", strokeWidth: 5 },
   { d: "M50 22v40M31 42h38", strokeWidth: 3 },
-  { d: "M21 64h58", strokeWidth: 7 },
-  { d: "M22 74v7M36 74v3M50 74v7M64 74v3M78 74v7", strokeWidth: 3 },
+  { d: "M21 63h58a3 3 0 0 1 3 3v11a3 3 0 0 1-3 3H21a3 3 0 0 1-3-3V66a3 3 0 0 1 3-3z", strokeWidth: 4 },
+  { d: "M29 80v-8M39.5 80v-5M50 80v-8M60.5 80v-5M71 80v-8", strokeWidth: 3 },
 ];

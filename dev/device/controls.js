@@ -13,6 +13,7 @@ export const controls = createStore((set) => ({
   isDiskFull: false,
   isKeychainLocked: false,
   isFaceRecognized: true,
+  ...globalThis.sillmarkInitialControls,
 
   /** Makes a RoomPlan export the next room to scan. Throws a RuleError if a file is not valid. */
   addRoom({ name, roomJson, plyBytes }) {

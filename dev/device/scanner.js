@@ -65,7 +65,7 @@ export function ScannerView({ style, meshColor }) {
   return (
     <View style={style} aria-hidden>
       <Canvas flat frameloop="demand" dpr={1} camera={{ fov: 85 }}>
-        <hemisphereLight args={["#ffffff", "#777777", 1.6]} />
+        <hemisphereLight args={["#ffffff", "#cccccc", 2.2]} />
         <directionalLight position={[3, 1, 2]} intensity={1.2} />
         <ReplayScene meshColor={meshColor} />
       </Canvas>

@@ -5,7 +5,7 @@ import { controls } from "./controls.js";
 const fileStore = createStore("sillmark-files", "files");
 const keychainStore = createStore("sillmark-keychain", "items");
 
-const listPathsUnder = async (directoryPath) =>
+export const listPathsUnder = async (directoryPath) =>
   (await keys(fileStore)).filter((path) => path.startsWith(`${directoryPath}/`));
 
 async function readBytes(path) {

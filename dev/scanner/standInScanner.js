@@ -19,9 +19,9 @@ const RELOCALIZATION_SWEEP_FRACTION = 0.1;
 const PITCH_BY_TURN = [-0.1, -0.75, 0.65];
 const ELEMENT_LISTS = ["walls", "doors", "windows", "openings", "objects"];
 
-function createCameraTransform(eye, progress) {
-  const turns = Math.min(progress * TURN_COUNT, TURN_COUNT - 1e-6);
-  const angle = (turns - 0.58) * 2 * Math.PI;
+function createCameraTransform({ eye, progress, getTurns }) {
+  const turns = Math.min(getTurns(progress), TURN_COUNT - 1e-6);
+  const angle = (turns - 0.55) * 2 * Math.PI;
   const target = new Vector3(Math.cos(angle), PITCH_BY_TURN[Math.floor(turns)], Math.sin(angle)).add(eye);
   return new Matrix4()
     .lookAt(eye, target, new Vector3(0, 1, 0))
@@ -30,9 +30,9 @@ function createCameraTransform(eye, progress) {
 }
 
 /** Returns the room with only the elements that the first turn has passed. */
-function encodeVisibleRoom({ room, eye, progress }) {
+function encodeVisibleRoom({ room, eye, progress, getTurns }) {
   const isVisible = (element) =>
-    getTurnFraction(eye, element?.transform?.[12], element?.transform?.[14]) <= progress * TURN_COUNT;
+    getTurnFraction(eye, element?.transform?.[12], element?.transform?.[14]) <= getTurns(progress);
   const lists = Object.fromEntries(ELEMENT_LISTS.map((name) => [name, (room[name] ?? []).filter(isVisible)]));
   return JSON.stringify({ ...lists, floors: room.floors ?? [] });
 }
@@ -70,7 +70,7 @@ export function createStandInScanner(getSettings, onCaptureFinished = () => {}) 
       isMeshEnabled: true,
       ambientIntensity: 1000,
       frameTimestamp: Date.now() / 1000,
-      cameraTransform: createCameraTransform(replay.eye, replay.progress),
+      cameraTransform: createCameraTransform(replay),
       ...settings.status,
     };
     subscribers.forEach(({ onStatus }) => onStatus(status));

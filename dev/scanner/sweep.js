@@ -47,5 +47,7 @@ export function planSweep(mesh, chunkCount = 33) {
   for (let start = 0; start < order.length; start += chunkSize) {
     chunks.push(extractChunk(mesh, order.slice(start, start + chunkSize).sort(), `chunk-${chunks.length}`));
   }
-  return { eye, chunks };
+  /** Returns how many turns have been made once `progress`, from 0 to 1, of the mesh has been seen. */
+  const getTurns = (progress) => sweepPositions[order[Math.floor(progress * order.length)]] ?? progress * TURN_COUNT;
+  return { eye, chunks, getTurns };
 }

@@ -100,10 +100,10 @@ export function pickValidAttributes(component) {
   return Object.fromEntries(entries);
 }
 
-/** Lists each applicable field with its answer as text, or null when it is unanswered. */
-export const describeAttributes = (component) =>
-  listAttributeFields(component).map((field) => {
-    const value = component.attributes[field.key];
+/** Lists each applicable field with its answer as text, or null when it is unanswered. An inherited side is included. */
+export const describeAttributes = ({ type, attributes, side }) =>
+  listAttributeFields({ type, attributes }).map((field) => {
+    const value = field === SIDE ? side : attributes[field.key];
     return {
       key: field.key,
       label: field.label,

@@ -20,9 +20,9 @@ function describeWeakEvidence({ type, sourceId, evidence, isCurved, walledFracti
 }
 
 function describeDetection({ type, confidence, evidence }) {
-  if (confidence === CONFIDENCE_BY_LEVEL.low) return "The scanner was unsure what this is";
-  if (confidence === CONFIDENCE_BY_LEVEL.medium) return "The scanner was fairly sure what this is";
-  if (!evidence) return "The scanner was sure what this is";
+  if (confidence === CONFIDENCE_BY_LEVEL.low) return "The scanner was unsure";
+  if (confidence === CONFIDENCE_BY_LEVEL.medium) return "The scanner was fairly sure";
+  if (!evidence) return "The scanner was sure";
   if (evidence.observedFraction === null) return `Furniture or openings cover this ${type}`;
   return `${toPercent(evidence.observedFraction)}% of this ${type} was seen`;
 }

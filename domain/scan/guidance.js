@@ -53,6 +53,8 @@ function selectSensorPrompt({ status, tracking, triangleCount }) {
 export function selectCoveragePrompt({ surfaceCoverage, hasOutline, hasOpenSide, unseenWallCount }) {
   const { wallsPct, floorPct, ceilingPct } = surfaceCoverage;
   if (!hasOutline || wallsPct < 30) return PROMPTS.start;
+  if (unseenWallCount > 0 && floorPct < SURFACE_TARGET_PCT && wallsPct < SURFACE_TARGET_PCT)
+    return PROMPTS.captureWalls;
   if (ceilingPct < SURFACE_TARGET_PCT && ceilingPct <= floorPct) return PROMPTS.captureCeiling;
   if (floorPct < SURFACE_TARGET_PCT) return PROMPTS.captureFloor;
   if (unseenWallCount > 0) return PROMPTS.captureWalls;

@@ -3,7 +3,6 @@ import { useController } from "react-hook-form";
 import { TextInput, View } from "react-native";
 import { mergeClasses } from "../../theme/classNames.js";
 import { FONT_SIZES } from "../../theme/tokens.js";
-import { usePalette } from "../utils/usePalette.js";
 import { AppText } from "./AppText.js";
 import { useFocusReporter } from "./FormScrollView.js";
 
@@ -34,11 +33,11 @@ export function TextField({ label, error, hint, className, inputClassName, onBlu
         aria-label={label}
         accessibilityHint={error}
         maxFontSizeMultiplier={1.4}
-        placeholderTextColor={usePalette().muted}
+
         // A line height would misplace the text in a single-line iOS input.
         style={{ fontSize: FONT_SIZES.body[0] }}
         className={mergeClasses(
-          "rounded-control border bg-surface px-3 py-2 text-ink",
+          "rounded-control border bg-surface px-3 py-2 text-ink placeholder:text-muted",
           inputProps.multiline ? "min-h-20 align-top" : "min-h-12",
           error ? "border-danger" : "border-field-line",
           inputClassName,

@@ -1,8 +1,10 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { findArea, groupAreasByLevel, isAreaEditable, listPlannedRooms } from "../../domain/jobs/areas.js";
 import { isJobCancelled } from "../../domain/jobs/record.js";
 import { formatRoomProgress } from "../../domain/jobs/status.js";
 import { formatLevel } from "../../domain/text.js";
+import { prebuildParts } from "../../scene/layout.js";
 import { Banner, Button, EmptyState, IconButton, List, Row, RowGroup } from "../components/index.js";
 import { AreaRow } from "./shared/AreaRow.js";
 import { JobScreen } from "./shared/JobScreen.js";
@@ -15,6 +17,12 @@ export function BuildingScreen({ navigation, route }) {
   const openArea = useAreaOpener();
   const plannedRooms = listPlannedRooms(record);
   const canAddArea = !isJobCancelled(record);
+
+  useEffect(() => {
+    const prebuild = new AbortController();
+    prebuildParts(record.areas, prebuild.signal);
+    return () => prebuild.abort();
+  }, [record.areas]);
 
   function getRoomAction(room) {
     const area = findArea(record, room.areaId);

@@ -99,6 +99,11 @@ export function createServerDriver(database, url) {
         ...fields,
       }),
 
+    listReceivedAreas: (auditor) =>
+      database("areas")
+        .whereIn("jobId", database("jobs").where({ userId: auditor.id }).select("id"))
+        .orderBy("createdAt"),
+
     /** Returns the commit's response. */
     async sendHandoff(user, handoff) {
       await uploadFiles(user, handoff);

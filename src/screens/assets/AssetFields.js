@@ -26,14 +26,14 @@ export function AssetFields({ control, readOnly }) {
           name="hoursPerDay"
           label="Hours per day"
           inputMode="decimal"
-          placeholder="Unknown"
+          hint="Blank if unknown"
         />
         <FormTextField
           {...numberProps}
           name="ageYears"
           label="Age in years"
           inputMode="numeric"
-          placeholder="Unknown"
+          hint="Blank if unknown"
         />
       </View>
       <ChoiceField

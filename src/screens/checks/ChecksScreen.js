@@ -13,6 +13,8 @@ import { useUnitSystem } from "../../state/hooks.js";
 import { JobScreen } from "../shared/JobScreen.js";
 import { useFocusedRecord } from "../shared/useFocusedRecord.js";
 
+const keepUnitsAttached = (text) => text.replace(/(\d) (?=[^×=])/g, "$1\u00a0");
+
 function BlockLoadCard({ load }) {
   return (
     <Card className="gap-2">
@@ -57,7 +59,7 @@ export function ChecksScreen({ navigation, route }) {
     <Row
       key={row.key}
       title={row.label}
-      subtitle={formatHeatLossFactors(row, unitSystem)}
+      subtitle={keepUnitsAttached(formatHeatLossFactors(row, unitSystem))}
       value={formatWatts(row.watts)}
     />
   );

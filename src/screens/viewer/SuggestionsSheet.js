@@ -56,12 +56,15 @@ export function SuggestionsSheet({ record, areas, suggestions, setSheet, onBulkC
         )
       }
     >
+      <AppText variant="caption">
+        On a fully scanned level, a wall with no room behind it is suggested as exterior.
+      </AppText>
       <RowGroup>
         {groupAreasByLevel(areas).map(([level]) => (
           <CheckRow
             key={level}
             title={`${formatLevel(level)} is fully scanned`}
-            subtitle="Then a wall with no room behind is exterior"
+
             isChecked={fullyScannedLevels.includes(level)}
             onChange={(isChecked) => runTask(() => setLevelFullyScanned(jobId, level, isChecked))}
           />

@@ -8,7 +8,7 @@ const MIN_MODEL_PIXEL_COUNT = 500;
 
 const readPixel = (image, x, y) => image.data.subarray((y * image.width + x) * 4, (y * image.width + x) * 4 + 3);
 const areColorsDifferent = (first, second) => first.some((channel, index) => Math.abs(channel - second[index]) > 8);
-const isWindowColor = ([red, green, blue]) => blue > 215 && green > 165 && blue - red > 110;
+const isWindowColor = ([red, green, blue]) => blue - red > 110 && green - red > 60 && blue - green > 40;
 
 function listPixels(image, matchesPixel) {
   const points = [];

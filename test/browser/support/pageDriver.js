@@ -10,6 +10,10 @@ export function createPageDriver(page, activate) {
     findText: (text) => page.getByText(text).filter({ visible: true }).last(),
     pressControl: (name, role = "button") => activate(findByRole(role, name)),
 
+    async pressControls(...names) {
+      for (const name of names) await activate(findByRole("button", name));
+    },
+
     async fillFields(valuesByLabel) {
       for (const [label, value] of Object.entries(valuesByLabel)) await findField(label).fill(value);
     },

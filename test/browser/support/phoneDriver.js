@@ -15,6 +15,8 @@ export function createPhoneDriver(page) {
   const { pressControl, fillFields, findByRole } = driver;
   const setControls = (changes) => page.evaluate((state) => globalThis.sillmarkDev.controls.setState(state), changes);
 
+  const listStoredPaths = () => page.evaluate(() => globalThis.sillmarkDev.listPathsUnder("accounts"));
+
   async function submitSignIn({ email }, password = TEST_PASSWORD) {
     await fillFields({ "E-mail": email, Password: password });
     await pressControl("Sign in");
@@ -67,6 +69,7 @@ export function createPhoneDriver(page) {
     pauseAfterSweep,
     finishScan,
     parkArea,
+    listStoredPaths,
     getTapCount: () => tapCount,
     openTab: (name) => pressControl(name, "tab"),
     readCoverage: async () => Number(await findByRole("progressbar", "Coverage").getAttribute("aria-valuenow")),
@@ -121,6 +124,27 @@ export function createPhoneDriver(page) {
       await pressControl("Review & Handoff", "tab");
       await pressControl("Upload all parked areas");
       await expect(driver.findText(/The dashboard has/)).toBeVisible();
+    },
+
+    async completeJob() {
+      await pressControl("Mark job complete");
+      await driver.findText(/^Job completed/).waitFor();
+    },
+
+    async addUnscannedArea(name) {
+      await setControls({ hasLidar: false });
+      await startScan(name);
+      await pressControl("Back to building");
+    },
+
+    async deleteStoredFiles(pathPattern) {
+      const paths = (await listStoredPaths()).filter((path) => pathPattern.test(path));
+      await page.evaluate((filePaths) => Promise.all(filePaths.map(globalThis.sillmarkDev.files.deleteFile)), paths);
+    },
+
+    async relaunchApp(controls) {
+      await page.addInitScript((initialControls) => (globalThis.sillmarkInitialControls = initialControls), controls);
+      await page.reload();
     },
 
     async signOut() {

@@ -1,0 +1,7 @@
+jest.mock("../../global.css", () => ({}));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock.js"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null, deleteItemAsync: async () => {} }));
