@@ -38,6 +38,7 @@ export default defineConfig([
     rules: {
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "no-shadow": "error",
       "no-nested-ternary": "error",
       "prefer-const": "error",
