@@ -19,7 +19,8 @@ async function scanFile(jsonPath, frameId) {
   try {
     const room = readRoomFiles(resolveArgument(jsonPath));
     const scan = await scanRoom({ ...room, name: room.name.slice(0, MAX_AREA_NAME_LENGTH), frameId });
-    if (scan.area.components.length === 0) throw new RuleError("The scan has no walls, floor or objects.");
+    if (scan.area.components.length === 0)
+      throw new RuleError("The scan has no wall, floor or object whose size and position are numbers.");
     return scan;
   } catch (error) {
     if (error.syscall) throw new UsageError(`${jsonPath}: The file cannot be read (${error.code}).`);

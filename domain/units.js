@@ -118,6 +118,6 @@ export function formatHeatLossFactors({ areaM2, uValue, isAssumed, deltaK, watts
   const uLabel = isAssumed ? "assumed U" : "U";
   const area = formatArea(areaM2, unitSystem);
   if (unitSystem !== "imperial") return `${area} × ${uLabel} ${uValue.toFixed(2)} × ${roundTo(deltaK, 1)} K`;
-  const imperialU = (uValue / U_SI_PER_IMPERIAL).toFixed(3);
+  const imperialU = (uValue / U_SI_PER_IMPERIAL).toPrecision(3);
   return `${area} × ${uLabel} ${imperialU} × ${roundTo(deltaK * 1.8, 1)} °F = ${Math.round(watts * BTU_PER_WATT_HOUR)} Btu/h`;
 }

@@ -1,9 +1,11 @@
 import { MathUtils, PerspectiveCamera, Raycaster, Vector2, Vector3 } from "three";
 import { applyPose, fitPose, getBasis, getDistance, interpolatePose } from "./cameraPose.js";
 
-export const POLAR_RANGE = [0.02, 2.75];
+const POLAR_RANGE = [0.02, 2.75];
 export const ORBIT_RADIANS_PER_PIXEL = 0.008;
 export const PERSPECTIVE_DIRECTION = { azimuth: 0.55, polar: 0.92, focalLength: 1300 };
+// Steeper, so that one room's walls hide less of the next.
+export const LEVEL_DIRECTION = { ...PERSPECTIVE_DIRECTION, azimuth: 0.25, polar: 0.62 };
 export const PLAN_DIRECTION = { azimuth: 0, polar: 0, focalLength: 12_000 };
 
 const METRES_PER_PIXEL_RANGE = [0.0004, 1];
@@ -89,6 +91,7 @@ export function createCameraRig() {
     zoomBy,
     projectPoint,
     getPose: () => pose,
+    getViewport: () => viewport,
     requestFrame: () => setPose({}),
 
     subscribe(listener) {

@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from "react";
-import { Vector3 } from "three";
+import { MathUtils, Vector3 } from "three";
 import { findMaxBy } from "../domain/collections.js";
 import { listCrossings } from "../domain/geometry/polygons.js";
 import { getShapeBounds } from "../domain/geometry/shapes.js";
 import { formatLength } from "../domain/units.js";
-import { isPartCulled } from "./parts.js";
+import { isPartCulled } from "./cutaway.js";
 
 /** @typedef {{ id: string, text: string, tone: string, position: Vector3, repelFrom?: Vector3, part?: import("./parts.js").Part }} Label */
 
@@ -95,6 +95,9 @@ export function useProjectedLabels(labels, rig) {
   for (const label of labels) {
     if (label.part && isPartCulled(label.part, rig.camera.position)) continue;
     const projected = projectLabel(label, rig);
+    const { width } = rig.getViewport();
+    if (!label.repelFrom && (projected.x < 0 || projected.x > width)) continue;
+    projected.x = MathUtils.clamp(projected.x, projected.width / 2, width - projected.width / 2);
     const isOverlapping = visibleLabels.some(
       (other) =>
         Math.abs(other.x - projected.x) < (other.width + projected.width) / 2 &&

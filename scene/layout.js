@@ -58,7 +58,7 @@ function placeAreas(areas) {
 }
 
 const listParts = ({ area, placement }) =>
-  listActiveComponents(area.components).map((component) => getPart(component, placement));
+  listActiveComponents(area.components).map((component, index, siblings) => getPart(component, placement, siblings));
 
 /** @returns {{ area: object, placement: Matrix4, isAligned: boolean, parts: import("./parts.js").Part[] }[]} */
 export const layOutAreas = (areas) => placeAreas(areas).map((placed) => ({ ...placed, parts: listParts(placed) }));

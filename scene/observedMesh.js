@@ -61,6 +61,7 @@ export function createObservedMesh(chunks, sharedUniforms) {
   const wires = new Group();
   const group = new Group().add(...surfaces, wires);
   group.matrixAutoUpdate = false;
+  group.visible = false;
   let currentParts = [];
 
   const createWire = (chunk, index) =>

@@ -1,3 +1,4 @@
+import { WALL_CUT_DEPTH_M } from "./cutaway.js";
 import { SHADING_GLSL, SHARED_GLSL } from "./shaders.js";
 
 // Together these stay within the 224 fragment uniform vectors that OpenGL ES 3 guarantees.
@@ -25,7 +26,7 @@ const CUTAWAY_GLSL = /* glsl */ `
 
   bool isCutAway() {
     for (int index = 0; index < culledPlaneCount; index++) {
-      if (dot(culledPlanes[index], vec4(vPoint, 1.0)) < 0.3) return true;
+      if (dot(culledPlanes[index], vec4(vPoint, 1.0)) < 0.0) return true;
     }
     if (vPoint.y < floorY + 0.08) return false;
     for (int index = 0; index < culledWallCount; index++) {
@@ -34,7 +35,7 @@ const CUTAWAY_GLSL = /* glsl */ `
       vec2 offset = vPoint.xz - culledWalls[index].xy;
       float along = dot(offset, direction);
       float inward = dot(offset, vec2(-direction.y, direction.x));
-      if (along > -0.15 && along < length(span) + 0.15 && inward > -0.5 && inward < 0.18) return true;
+      if (along > -0.15 && along < length(span) + 0.15 && inward > -0.5 && inward < ${WALL_CUT_DEPTH_M}) return true;
     }
     return false;
   }
@@ -81,7 +82,7 @@ export const WIRE_SHADERS = {
     uniform vec3 lineColor;
     void main() {
       if (isCutAway()) discard;
-      gl_FragColor = vec4(lineColor, 0.6 * (1.0 - getFade(0.0)));
+      gl_FragColor = vec4(lineColor, 0.4 * (1.0 - getFade(0.0)));
     }
   `,
 };

@@ -1,9 +1,13 @@
 import { Box3, Plane, Vector3 } from "three";
 import { getReviewState } from "../domain/components/review.js";
-import { computeFacePlane, getShapeBounds, isUpright } from "../domain/geometry/shapes.js";
+import { computeFacePlane } from "../domain/geometry/shapes.js";
+import { isPartCulled } from "./cutaway.js";
 import { MAX_BOXES_PER_CHUNK, MAX_CEILING_PLANES, MAX_CULLED_WALLS } from "./observedShaders.js";
-import { isPartCulled, REVIEW_STATES } from "./parts.js";
+import { REVIEW_STATES } from "./parts.js";
 import { toShaderColor } from "./views.js";
+
+const MIN_CUT_DEPTH_M = 0.3;
+const USUAL_CEILING_HEIGHT_M = 2.6;
 
 // A mesh point takes the colour of the first box that contains it. Each box is grown by [horizontal, vertical] metres.
 const BOX_MARGINS_BY_PRIORITY = {
@@ -57,25 +61,26 @@ export function createBoxPacker(parts, palette) {
   };
 }
 
-function encodeWall({ component, matrix }) {
-  const { minX, maxX } = getShapeBounds(component.shape);
-  return [minX, maxX].map((x) => new Vector3(x, 0, 0).applyMatrix4(matrix)).flatMap(({ x, z }) => [x, z]);
+/** A high ceiling is cut deeper, because ducts and beams hang below it. Its local z is minus its height. */
+function getCutDepth({ faces }) {
+  const lowestHeightM = -Math.max(...faces.flat().map((corner) => corner[2]));
+  return MIN_CUT_DEPTH_M + Math.max(0, lowestHeightM - USUAL_CEILING_HEIGHT_M) / 2;
 }
 
 const encodeFacePlanes = ({ component, matrix }) =>
   component.shape.faces.map(computeFacePlane).map(({ slopeX, slopeY, offset }) => {
     const plane = new Plane(new Vector3(-slopeX, -slopeY, 1), -offset).normalize().applyMatrix4(matrix);
-    return [...plane.normal, plane.constant];
+    return [...plane.normal, plane.constant - getCutDepth(component.shape)];
   });
 
 /** Packs the walls, floors and ceilings that are culled for this camera, so that the mesh on them is discarded too. */
 export function packCutaway(parts, cameraPosition) {
   const culledParts = parts.filter((part) => !part.component.hostWall && isPartCulled(part, cameraPosition));
-  const isWall = (part) => isUpright(part.component.shape);
+
   return {
-    walls: packUniformArray(culledParts.filter(isWall).map(encodeWall), MAX_CULLED_WALLS, 4),
+    walls: packUniformArray(culledParts.map((part) => part.cutSegment).filter(Boolean), MAX_CULLED_WALLS, 4),
     planes: packUniformArray(
-      culledParts.filter((part) => !isWall(part)).flatMap(encodeFacePlanes),
+      culledParts.filter((part) => !part.cutSegment).flatMap(encodeFacePlanes),
       MAX_CEILING_PLANES,
       4,
     ),

@@ -1,4 +1,4 @@
-import { Box3, Plane, Sphere, Vector3 } from "three";
+import { Box3, Sphere, Vector3 } from "three";
 import { createResizer } from "../domain/components/resize.js";
 import { getReviewState } from "../domain/components/review.js";
 import { COMPONENT_TYPES } from "../domain/components/types.js";
@@ -6,12 +6,14 @@ import { containsPoint, createRectangle } from "../domain/geometry/polygons.js";
 import {
   computeFacePlane,
   getShapeBounds,
+  getShapeNormal,
   isUpright,
   liftRing,
   listBoxCorners,
   toMatrix,
 } from "../domain/geometry/shapes.js";
 import { buildSolid } from "../domain/geometry/solids.js";
+import { findCut } from "./cutaway.js";
 
 /**
  * A component as it is drawn and picked, in scene coordinates.
@@ -19,7 +21,8 @@ import { buildSolid } from "../domain/geometry/solids.js";
  * @property {import("../domain/components/measure.js").ResolvedComponent} component
  * @property {import("three").Matrix4} matrix Maps the component's local space to the scene.
  * @property {Vector3} normal Points into the room.
- * @property {Plane} cutPlane The part is culled while the camera is on the negative side.
+ * @property {import("three").Plane} cutPlane See findCut.
+ * @property {number[] | null} cutSegment
  * @property {Vector3[]} corners
  * @property {Sphere} boundingSphere
  * @property {Record<"solid" | "edges" | "footprint" | "patches" | "badge", Float32Array>} vertices
@@ -34,7 +37,6 @@ const WALL_THICKNESS_M = 0.07;
 const PANEL_THICKNESS_M = 0.03;
 const PATCH_OFFSET_M = 0.006;
 const BADGE_OFFSET_M = 0.1;
-const NEVER_CULLED = new Plane(new Vector3(), 1);
 
 const triangulateQuad = ([first, second, third, fourth]) => [first, second, third, first, third, fourth];
 
@@ -44,16 +46,6 @@ function getDepthRange({ shape, detectedType, isPartition }) {
     return isPartition ? [-WALL_THICKNESS_M / 2, WALL_THICKNESS_M / 2] : [-WALL_THICKNESS_M, 0];
   if (!isUpright(shape)) return [-WALL_THICKNESS_M, 0];
   return detectedType === "door" ? [-PANEL_THICKNESS_M / 2, PANEL_THICKNESS_M / 2] : [0, 0];
-}
-
-function createCutPlane(component, surfaceMatrix, normal, corners) {
-  const surface = component.hostWall ?? component;
-  if (!isUpright(surface.geometry)) {
-    const lowestY = Math.min(...corners.map((corner) => corner.y));
-    return new Plane().setFromNormalAndCoplanarPoint(normal, new Vector3(0, lowestY, 0));
-  }
-  if (surface.detectedType !== "wall" || surface.isPartition) return NEVER_CULLED;
-  return new Plane().setFromNormalAndCoplanarPoint(normal, new Vector3().setFromMatrixPosition(surfaceMatrix));
 }
 
 const getBottomY = (shape) => shape.transform[13] + getShapeBounds(shape).minY;
@@ -107,14 +99,13 @@ function interleaveVertices(points, matrix, constants) {
   return vertices;
 }
 
-function buildPart(component, placement) {
+function buildPart(component, placement, siblings) {
   const { shape, cutOutRings, hostWall } = component;
   const matrix = toMatrix(shape.transform).premultiply(placement);
-  const surfaceMatrix = hostWall ? toMatrix(hostWall.geometry.transform).premultiply(placement) : matrix;
-  const normal = new Vector3().setFromMatrixColumn(surfaceMatrix, 2);
+  const normal = getShapeNormal((hostWall ?? component).geometry).transformDirection(placement);
   const localCorners = shape.depthM > 0 ? listBoxCorners(shape) : shape.faces.flat();
   const corners = localCorners.map((corner) => new Vector3(...corner).applyMatrix4(matrix));
-  const cutPlane = createCutPlane(component, surfaceMatrix, normal, corners);
+  const { cutPlane, cutSegment } = findCut(component, placement, corners, siblings);
   const depthRange = getDepthRange(component);
   const { triangles, edges } = buildSolid(shape.faces, cutOutRings, ...depthRange);
   const reviewState = getReviewState(component);
@@ -124,21 +115,22 @@ function buildPart(component, placement) {
     COMPONENT_TYPES.indexOf(component.type),
     REVIEW_STATES.indexOf(reviewState),
   );
-  const interleave = (points) => interleaveVertices(points, matrix, constants);
+  const interleavePoints = (points) => interleaveVertices(points, matrix, constants);
   return {
     component,
     placement,
     matrix,
     normal,
     cutPlane,
+    cutSegment,
     corners,
     boundingSphere: new Box3().setFromPoints(corners).expandByScalar(WALL_THICKNESS_M).getBoundingSphere(new Sphere()),
     vertices: {
-      solid: interleave(triangles),
-      edges: interleave(edges),
-      footprint: interleave(buildFootprint(component)),
-      patches: interleave(buildPatches(component, depthRange)),
-      badge: interleave(reviewState === "detected" ? [] : [getBadgePoint(component, depthRange[1])]),
+      solid: interleavePoints(triangles),
+      edges: interleavePoints(edges),
+      footprint: interleavePoints(buildFootprint(component)),
+      patches: interleavePoints(buildPatches(component, depthRange)),
+      badge: interleavePoints(reviewState === "detected" ? [] : [getBadgePoint(component, depthRange[1])]),
     },
   };
 }
@@ -148,13 +140,11 @@ const MAX_CACHED_PLACEMENTS = 3;
 const partCache = new WeakMap();
 
 /** @returns {Part} The same object for as long as the component and its placement are unchanged. */
-export function getPart(component, placement) {
+export function getPart(component, placement, siblings) {
   const cachedParts = partCache.get(component) ?? [];
   const cachedPart = cachedParts.find((candidate) => candidate.placement.equals(placement));
   if (cachedPart) return cachedPart;
-  const part = buildPart(component, placement);
+  const part = buildPart(component, placement, siblings);
   partCache.set(component, [part, ...cachedParts].slice(0, MAX_CACHED_PLACEMENTS));
   return part;
 }
-
-export const isPartCulled = (part, cameraPosition) => part.cutPlane.distanceToPoint(cameraPosition) < 0;

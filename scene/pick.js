@@ -1,6 +1,7 @@
 import { Vector3 } from "three";
 import { findMaxBy } from "../domain/collections.js";
-import { isPartCulled, VERTEX_STRIDE } from "./parts.js";
+import { isPartCulled } from "./cutaway.js";
+import { VERTEX_STRIDE } from "./parts.js";
 import { isSolidInPlan } from "./views.js";
 
 const MIN_TARGET_PX = 44;

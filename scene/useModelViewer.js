@@ -1,9 +1,15 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from "react";
 import { isUpright } from "../domain/geometry/shapes.js";
-import { createCameraRig, PERSPECTIVE_DIRECTION, PLAN_DIRECTION } from "./cameraRig.js";
+import { createCameraRig, LEVEL_DIRECTION, PERSPECTIVE_DIRECTION, PLAN_DIRECTION } from "./cameraRig.js";
 import { layOutAreas } from "./layout.js";
 import { createModel } from "./model.js";
 import { pickPart } from "./pick.js";
+
+function getInitialDirection(areas, view) {
+  if (view.isPlan) return PLAN_DIRECTION;
+  const isOneLevelOfRooms = areas.length > 1 && areas.every((area) => area.level === areas[0].level);
+  return isOneLevelOfRooms ? LEVEL_DIRECTION : PERSPECTIVE_DIRECTION;
+}
 
 function getFacingDirection({ component, normal }) {
   if (!isUpright(component.shape)) return { polar: normal.y > 0 ? 0.6 : 2.45 };
@@ -11,24 +17,25 @@ function getFacingDirection({ component, normal }) {
   return { azimuth: Math.atan2(normal.x, normal.z) + 0.3, polar: 1.1 };
 }
 
-/** Loads the observed mesh into the model. Returns "loading", "ready" or "unavailable", or "none" without a loader. */
-function useObservedMesh(model, loadMesh) {
-  const [result, setResult] = useState(null);
+/** Loads the area's observed mesh into the model. Returns null until then, and a new `{ hasFailed }` after each load. */
+function useObservedMesh(model, areaId, loadMesh) {
+  const loadAreaMesh = useEffectEvent(loadMesh);
+  const [status, setStatus] = useState(null);
   useEffect(() => {
     let isCurrent = true;
     const applyChunks = (chunks) => {
       if (!isCurrent) return;
       model.setObservedChunks(chunks);
-      setResult({ loadMesh, status: chunks ? "ready" : "unavailable" });
+      setStatus({ hasFailed: !chunks });
     };
-    loadMesh?.().then(applyChunks, () => applyChunks(null));
+    if (areaId) loadAreaMesh(areaId).then(applyChunks, () => applyChunks(null));
     return () => {
       isCurrent = false;
       model.setObservedChunks(null);
+      setStatus(null);
     };
-  }, [model, loadMesh]);
-  if (!loadMesh) return "none";
-  return result?.loadMesh === loadMesh ? result.status : "loading";
+  }, [model, areaId]);
+  return status;
 }
 
 /**
@@ -36,23 +43,31 @@ function useObservedMesh(model, loadMesh) {
  * @param {import("./views.js").View} options.view
  * @param {{ componentId: string, shouldTurn?: boolean } | null} options.selection
  * @param {{ width: number, height: number, insets: object } | null} options.viewport null until it is measured.
- * @param {(() => Promise<object[]>) | undefined} options.loadMesh Loads the observed mesh of a single area.
+ * @param {(areaId: string) => Promise<object[]>} options.loadMesh Called for the focused area: the one last selected in.
+ * @param {unknown} [options.fitKey] The model is fitted again whenever this changes.
  */
-export function useModelViewer({ areas, view, selection, viewport, palette, loadMesh }) {
+export function useModelViewer({ areas, view, selection, viewport, palette, loadMesh, fitKey }) {
   const [model] = useState(createModel);
   const [rig] = useState(createCameraRig);
-  const meshStatus = useObservedMesh(model, loadMesh);
+
   const placedAreas = useMemo(() => layOutAreas(areas), [areas]);
   const parts = useMemo(() => placedAreas.flatMap((placed) => placed.parts), [placedAreas]);
   const selectedPart = parts.find((part) => part.component.id === selection?.componentId);
 
+  const [lastSelectedAreaId, setLastSelectedAreaId] = useState(null);
+  if (selectedPart && selectedPart.component.areaId !== lastSelectedAreaId)
+    setLastSelectedAreaId(selectedPart.component.areaId);
+  const focusedArea = areas.find((area) => area.id === lastSelectedAreaId) ?? placedAreas[0]?.area ?? areas[0];
+  const focusedAreaId = areas.length === 1 || view.mesh === "observed" ? focusedArea?.id : undefined;
+  const meshLoad = useObservedMesh(model, focusedAreaId, loadMesh);
+
   useEffect(() => model.disposeModel, [model]);
-  useLayoutEffect(() => model.setParts(parts), [model, parts]);
+  useLayoutEffect(() => model.setAreas(placedAreas, focusedAreaId), [model, placedAreas, focusedAreaId]);
   useLayoutEffect(() => {
     model.setSelectedPart(selectedPart);
-    model.applyView({ placedAreas, palette, view: meshStatus === "ready" ? view : { ...view, mesh: "completed" } });
+    model.applyView(view, palette);
     rig.requestFrame();
-  }, [model, rig, placedAreas, selectedPart, view, palette, meshStatus]);
+  }, [model, rig, placedAreas, selectedPart, view, palette, focusedAreaId, meshLoad]);
   useLayoutEffect(() => {
     if (viewport) rig.setViewport(viewport);
   }, [rig, viewport]);
@@ -61,10 +76,14 @@ export function useModelViewer({ areas, view, selection, viewport, palette, load
     subjects.length > 0 ? subjects.flatMap((part) => part.corners) : model.getObservedCorners();
 
   const resetCamera = useEffectEvent(() =>
-    rig.fitPoints(listCorners(parts), { direction: view.isPlan ? PLAN_DIRECTION : PERSPECTIVE_DIRECTION }),
+    rig.fitPoints(listCorners(parts), { direction: getInitialDirection(areas, view) }),
   );
-  const contentKey = parts.length > 0 ? areas.map((area) => area.id).join() : meshStatus;
+  const contentKey = parts.length > 0 ? areas.map((area) => area.id).join() : meshLoad;
   useLayoutEffect(() => resetCamera(), [contentKey, view.isPlan, viewport?.width, viewport?.height]);
+
+  const fitModel = () => rig.fitPoints(listCorners(parts), { isAnimated: true });
+  const refitModel = useEffectEvent(() => rig.fitPoints(listCorners(parts)));
+  useLayoutEffect(() => refitModel(), [fitKey]);
 
   const revealSelection = useEffectEvent(() => {
     if (!selectedPart || !viewport) return;
@@ -82,8 +101,9 @@ export function useModelViewer({ areas, view, selection, viewport, palette, load
     placedAreas,
     parts,
     selectedPart,
-    meshStatus,
-    fitModel: () => rig.fitPoints(listCorners(parts), { isAnimated: true }),
+    focusedArea,
+    isMeshUnavailable: meshLoad?.hasFailed ?? false,
+    fitModel,
     pickComponent: (x, y) => pickPart(parts, rig, x, y, view)?.component,
   };
 }

@@ -28,6 +28,9 @@ export const PROJECTION_OPTIONS = [
 
 export const MESH_UNAVAILABLE_NOTICE = "The scanned mesh is missing or damaged. The components are shown without it.";
 
+export const describeObservedArea = (area) =>
+  `Observed mesh of “${area.name}”. Select a part of another area to see its mesh.`;
+
 // The shaders write sRGB values directly, so the token is read without conversion.
 export const toShaderColor = (cssColor) => new Color().setStyle(cssColor, LinearSRGBColorSpace).toArray();
 
@@ -45,7 +48,7 @@ function getEdgeStyle({ appearance, mesh }, type) {
   if (appearance === "hybrid") return [type === "wall" || type === "floor" ? "model-line" : type, 1];
   if (isCutOutType(type)) return [type, 1];
   if (mesh === "observed") return [type, 0];
-  return appearance === "wireframe" ? ["ink", 0.9] : ["model-line", 0.35];
+  return appearance === "wireframe" ? ["ink-soft", type === "object" ? 0.3 : 0.55] : ["model-line", 0.35];
 }
 
 /** Returns each layer's RGBA per component type, as a flat array. An opacity of 0 hides the type in that layer. */

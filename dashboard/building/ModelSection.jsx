@@ -12,6 +12,7 @@ import { useModelViewer } from "../../scene/useModelViewer.js";
 import {
   APPEARANCE_OPTIONS,
   DEFAULT_VIEW,
+  describeObservedArea,
   MESH_OPTIONS,
   MESH_UNAVAILABLE_NOTICE,
   PROJECTION_OPTIONS,
@@ -45,7 +46,7 @@ function ScopeSelect({ areas, scope, onChange }) {
   return (
     <select
       aria-label="Show"
-      className={`${INPUT_CLASSES} max-w-56`}
+      className={`${INPUT_CLASSES} max-w-48`}
       value={scope}
       onChange={(event) => onChange(event.target.value)}
     >
@@ -107,7 +108,7 @@ export function ModelSection({ areas: allAreas }) {
   const palette = useSyncExternalStore(subscribeToDarkMode, () =>
     darkModeQuery.matches ? PALETTES.dark : PALETTES.light,
   );
-  const [scope, setScope] = useState(allAreas.length === 1 ? allAreas[0].id : "");
+  const [scope, setScope] = useState("");
   const [view, setView] = useState(DEFAULT_VIEW);
   const [selection, setSelection] = useState(null);
   const [viewport, setViewport] = useState(null);
@@ -115,9 +116,8 @@ export function ModelSection({ areas: allAreas }) {
     () => allAreas.filter((area) => ["", area.id, String(area.level)].includes(scope)),
     [allAreas, scope],
   );
-  const isSingleArea = areas[0].id === scope;
-  const loadMesh = useMemo(() => (isSingleArea ? () => fetchObservedMesh(scope) : undefined), [isSingleArea, scope]);
-  const viewer = useModelViewer({ areas, view, selection, viewport, palette, loadMesh });
+  const isSingleArea = areas.length === 1;
+  const viewer = useModelViewer({ areas, view, selection, viewport, palette, loadMesh: fetchObservedMesh });
   const labels = [
     ...listDimensionLabels(viewer.selectedPart, unitSystem),
     ...(isSingleArea ? [] : listAreaLabels(viewer.placedAreas)),
@@ -127,7 +127,6 @@ export function ModelSection({ areas: allAreas }) {
   function changeScope(nextScope) {
     setScope(nextScope);
     setSelection(null);
-    setView({ ...view, isPlan: false, mesh: "completed" });
   }
 
   function selectAt(x, y) {
@@ -141,16 +140,14 @@ export function ModelSection({ areas: allAreas }) {
         <div className="flex flex-wrap items-center gap-2">
           <ScopeSelect areas={allAreas} scope={scope} onChange={changeScope} />
           <SegmentedControl label="Appearance" options={APPEARANCE_OPTIONS} {...bindView("appearance")} />
-          {isSingleArea ? (
-            <SegmentedControl label="Mesh" options={MESH_OPTIONS} {...bindView("mesh")} />
-          ) : (
-            <SegmentedControl label="Projection" options={PROJECTION_OPTIONS} {...bindView("isPlan")} />
-          )}
+          <SegmentedControl label="Mesh" options={MESH_OPTIONS} {...bindView("mesh")} />
+          <SegmentedControl label="Projection" options={PROJECTION_OPTIONS} {...bindView("isPlan")} />
           <Button tone="neutral" onClick={viewer.fitModel}>
             Fit
           </Button>
         </div>
-        {viewer.meshStatus === "unavailable" && <Notice tone="warning">{MESH_UNAVAILABLE_NOTICE}</Notice>}
+        {view.mesh === "observed" && !isSingleArea && <Notice>{describeObservedArea(viewer.focusedArea)}</Notice>}
+        {viewer.isMeshUnavailable && <Notice tone="warning">{MESH_UNAVAILABLE_NOTICE}</Notice>}
         <div className="relative h-[32rem] overflow-hidden rounded-button bg-stage">
           <ModelCanvas
             viewer={viewer}

@@ -24,7 +24,7 @@ function Overview(building) {
   );
 }
 
-const TABS = { Overview, Components: ComponentsCard, Appliances: AssetsCard, Checks: ChecksSection };
+const TABS = { Overview, "Component list": ComponentsCard, Appliances: AssetsCard, Checks: ChecksSection };
 const TAB_OPTIONS = Object.keys(TABS).map((label) => ({ value: label, label }));
 
 function JobHeader({ job, receipts }) {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { DevPanel } from "./DevPanel.js";
 
-export const FRAME_SIZES = {
+const FRAME_SIZES = {
   Phone: { width: 390, height: 844 },
   "Small phone": { width: 375, height: 667 },
   Tablet: { width: 820, height: 1180 },

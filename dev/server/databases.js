@@ -3,9 +3,9 @@ import { connectDatabase } from "../../server/database.js";
 
 const LOCAL_SERVER_URL = "postgres://localhost/postgres";
 
-export const getAdminUrl = () => process.env.DATABASE_URL || LOCAL_SERVER_URL;
+const getAdminUrl = () => process.env.DATABASE_URL || LOCAL_SERVER_URL;
 
-export function getDatabaseUrl(databaseName) {
+function getDatabaseUrl(databaseName) {
   const url = new URL(getAdminUrl());
   url.pathname = `/${databaseName}`;
   return url.href;

@@ -85,7 +85,7 @@ const ROWS_BY_CATEGORY = {
   ],
 };
 
-export const ASSET_TYPES = Object.entries(ROWS_BY_CATEGORY).flatMap(([category, rows]) =>
+const ASSET_TYPES = Object.entries(ROWS_BY_CATEGORY).flatMap(([category, rows]) =>
   rows.map(([id, name, defaultWatts]) => ({ id, name, category, defaultWatts })),
 );
 

@@ -53,7 +53,7 @@ function updateComponent(record, componentId, unitSystem, update) {
  * Returns `component` as it would be after saving `edit`.
  * @param {import("./form.js").ComponentEdit} edit
  */
-export function applyEdit(component, area, edit) {
+function applyEdit(component, area, edit) {
   const others = area.components.filter(
     ({ id, type, isExcluded }) => id !== component.id && !isExcluded && type !== "object",
   );

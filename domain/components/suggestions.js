@@ -22,7 +22,7 @@ const PROBE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
 const createSideSuggestion = (side, label, reason) => ({ attributes: { side }, label, reason });
 const createSpaceSuggestion = (adjacentSpace, label, reason) => ({ attributes: { adjacentSpace }, label, reason });
 
-export const SUGGESTIONS = {
+const SUGGESTIONS = {
   hasWindow: createSideSuggestion("exterior", "Exterior", "Has a window"),
   nothingBehind: createSideSuggestion("exterior", "Exterior", "No room lies behind"),
   roomBehind: createSideSuggestion("interior", "Interior", "A room lies behind"),

@@ -2,7 +2,7 @@ import { Matrix4, Vector3 } from "three";
 import { sumBy } from "../collections.js";
 import { isInRange, LENGTH_RANGE_M } from "../limits.js";
 import { roundTo } from "../numbers.js";
-import { computeBounds, listEdges, orientCounterClockwise } from "./polygons.js";
+import { computeBounds, isOuterRing, listEdges, orientCounterClockwise } from "./polygons.js";
 
 /**
  * The geometry of one component. Local X is its width, local Y its height, and local +Z faces the room.
@@ -93,12 +93,12 @@ export function hasComponentSize(shape) {
   return isInRange(widthM, LENGTH_RANGE_M) && isInRange(heightM, LENGTH_RANGE_M) && !isSliver;
 }
 
-/** Builds a Shape, rounded to a precision that keeps stored records short. */
+/** Builds a Shape, rounded to a precision that keeps stored records short. A face without area is dropped. */
 export const createShape = (transform, faces, depthM = 0) => ({
   transform: transform.map((value) => roundTo(value, 7)),
-  faces: faces.map((face) =>
-    orientCounterClockwise(face).map(([x, y, z = 0]) => [roundTo(x, 5), roundTo(y, 5), roundTo(z, 5)]),
-  ),
+  faces: faces
+    .map((face) => orientCounterClockwise(face).map(([x, y, z = 0]) => [roundTo(x, 5), roundTo(y, 5), roundTo(z, 5)]))
+    .filter(isOuterRing),
   depthM: roundTo(depthM, 5),
 });
 

@@ -4,7 +4,7 @@ import { computeFacePlane, liftRing } from "./shapes.js";
 
 /** @typedef {{ triangles: number[][], edges: number[][] }} Solid Local points, three per triangle and two per edge. */
 
-export function triangulatePolygon(outline, holes = []) {
+function triangulatePolygon(outline, holes = []) {
   const toVectors = (ring) => ring.map((point) => new Vector2(point[0], point[1]));
   const points = outline.concat(...holes);
   return ShapeUtils.triangulateShape(toVectors(outline), holes.map(toVectors))

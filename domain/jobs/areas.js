@@ -57,7 +57,7 @@ export function getArea(record, areaId) {
 }
 
 /** Returns why the area's content is frozen by a handoff, or null. */
-export function getLockReason(record, area) {
+function getLockReason(record, area) {
   if (area.status === "uploaded") return "This area was uploaded, so it is read-only.";
   if (area.status === "uploading") return "This area is being uploaded, so it is read-only.";
   const isAwaitingCommit = isInHandoff(record, area.id) && record.handoff.isCommitSent;

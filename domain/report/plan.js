@@ -17,7 +17,7 @@ export const getFootprint = memoizeByIdentity((shape) => {
   return { rings, bounds: computeBounds(rings.flat()) };
 });
 
-export const listFloors = memoizeByIdentity((components) =>
+const listFloors = memoizeByIdentity((components) =>
   listActiveComponents(components).filter(({ type, geometry }) => type === "floor" && !isUpright(geometry)),
 );
 

@@ -14,7 +14,7 @@ import { buildCeilings } from "./shell.js";
  * @property {() => number[][]} listUnobservedPatches
  */
 
-export const MIN_OBSERVED_FRACTION = 0.5;
+const MIN_OBSERVED_FRACTION = 0.5;
 
 const FURNITURE_GAP_M = 0.35;
 const MIN_CEILING_HEIGHT_M = 1.8;

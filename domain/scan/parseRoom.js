@@ -71,7 +71,9 @@ function parseJson(roomJson) {
   try {
     return JSON.parse(roomJson);
   } catch (error) {
-    throw new RuleError("This is not a room scan: it is not valid UTF-8 JSON.", { cause: error });
+    throw new RuleError(`This is not a room scan: it is not valid JSON (${error.message.replace(/\s+/g, " ")}).`, {
+      cause: error,
+    });
   }
 }
 

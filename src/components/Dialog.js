@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo, useState } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { Button } from "./Button.js";
 import { FadeIn } from "./FadeIn.js";
-import { Frosted } from "./Frosted.js";
+import { FrostedPanel } from "./FrostedPanel.js";
 import { Message } from "./Message.js";
 
 const DialogContext = createContext(null);
@@ -18,14 +18,14 @@ function Dialog({ request: { choices, content }, onChoose }) {
       className="absolute inset-0 items-center justify-center bg-scrim px-6 py-12"
     >
       <FadeIn style={{ width: "100%", maxWidth: 360, flexShrink: 1 }}>
-        <Frosted isDense style={{ flexShrink: 1 }}>
+        <FrostedPanel isDense style={{ flexShrink: 1 }}>
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
             <Message className="mb-3" {...content} />
             {choices.map(({ value, ...buttonProps }) => (
               <Button key={buttonProps.label} onPress={() => onChoose(value)} {...buttonProps} />
             ))}
           </ScrollView>
-        </Frosted>
+        </FrostedPanel>
       </FadeIn>
     </View>
   );

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText.js";
 import { IconButton } from "./Button.js";
 import { FormScrollView } from "./FormScrollView.js";
-import { Frosted } from "./Frosted.js";
+import { FrostedPanel } from "./FrostedPanel.js";
 import { useLayout } from "./LayoutProvider.js";
 import { Overlay, passThroughStyle } from "./Overlay.js";
 
@@ -33,7 +33,7 @@ export function Sheet({ title, subtitle, onClose, headerAction, footer, isScroll
         behavior="padding"
         style={[passThroughStyle, { flex: 1, justifyContent: "flex-end", paddingTop: insets.top }]}
       >
-        <Frosted isDense role="region" aria-label={title} style={{ margin: MARGIN, ...size }}>
+        <FrostedPanel isDense role="region" aria-label={title} style={{ margin: MARGIN, ...size }}>
           <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
             <View className="flex-1">
               <AppText role="heading" variant="heading" numberOfLines={1}>
@@ -50,7 +50,7 @@ export function Sheet({ title, subtitle, onClose, headerAction, footer, isScroll
           </View>
           {isScrollable ? <FormScrollView className="grow gap-3 px-4 pb-4">{children}</FormScrollView> : children}
           {footer && <View className="gap-2 border-t border-line p-3">{footer}</View>}
-        </Frosted>
+        </FrostedPanel>
       </KeyboardAvoidingView>
     </Overlay>
   );

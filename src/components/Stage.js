@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "./AppText.js";
 import { IconButton } from "./Button.js";
-import { Frosted } from "./Frosted.js";
+import { FrostedPanel } from "./FrostedPanel.js";
 import { Overlay } from "./Overlay.js";
 
 /** The controls that float over the top of a full-screen picture. */
@@ -12,7 +12,7 @@ export function StageHeader({ title, subtitle, onBack, action, rightInset = 0, c
       <Overlay className="flex-row items-center gap-2">
         <IconButton label="Back" icon="chevron-back" tone="surface" onPress={onBack} />
         <Overlay className="flex-1 flex-row">
-          <Frosted style={{ flexShrink: 1 }} className="min-h-11 justify-center px-4">
+          <FrostedPanel style={{ flexShrink: 1 }} className="min-h-11 justify-center px-4">
             <AppText role="heading" variant="label" className="font-extrabold text-ink" numberOfLines={1}>
               {title}
             </AppText>
@@ -21,7 +21,7 @@ export function StageHeader({ title, subtitle, onBack, action, rightInset = 0, c
                 {subtitle}
               </AppText>
             )}
-          </Frosted>
+          </FrostedPanel>
         </Overlay>
         {action}
       </Overlay>
@@ -40,7 +40,7 @@ export function StageFooter({ accessory, children, ...props }) {
       {...props}
     >
       {accessory}
-      <Frosted className="gap-2 p-3">{children}</Frosted>
+      <FrostedPanel className="gap-2 p-3">{children}</FrostedPanel>
     </Overlay>
   );
 }

@@ -5,7 +5,7 @@ export { Card, RowGroup, SectionTitle } from "./Card.js";
 export { ChoiceField, SegmentedControl } from "./Choices.js";
 export { DialogProvider, useDialog } from "./Dialog.js";
 export { FadeIn } from "./FadeIn.js";
-export { Frosted } from "./Frosted.js";
+export { FrostedPanel } from "./FrostedPanel.js";
 export { Icon } from "./Icon.js";
 export { KeepAwake } from "./KeepAwake.js";
 export { useLayout } from "./LayoutProvider.js";

@@ -12,7 +12,8 @@ import { ScanScreen } from "../screens/scan/ScanScreen.js";
 import { SettingsScreen } from "../screens/SettingsScreen.js";
 import { SignInScreen } from "../screens/SignInScreen.js";
 import { ViewerScreen } from "../screens/viewer/ViewerScreen.js";
-import { useAccountState } from "../state/hooks.js";
+import { useAccountState, useActions } from "../state/hooks.js";
+import { useAppStateChange } from "../utils/useAppStateChange.js";
 import { JobTabs } from "./JobTabs.js";
 
 const Stack = createNativeStackNavigator();
@@ -30,6 +31,8 @@ export function SignedOutStack() {
 }
 
 export function AccountStack() {
+  const { syncWithServer } = useActions();
+  useAppStateChange((appState) => appState === "active" && syncWithServer());
   const isUploading = useAccountState((state) =>
     Object.values(state.uploads).some((upload) => upload && upload.phase !== "stopped"),
   );

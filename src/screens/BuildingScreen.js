@@ -9,7 +9,7 @@ import { Banner, Button, EmptyState, IconButton, List, Row, RowGroup } from "../
 import { AreaRow } from "./shared/AreaRow.js";
 import { JobScreen } from "./shared/JobScreen.js";
 import { useAreaOpener } from "./shared/useAreaOpener.js";
-import { useFocusedRecord } from "./shared/useFocusedRecord.js";
+import { useFocusedRecord } from "./shared/useFocusedState.js";
 
 export function BuildingScreen({ navigation, route }) {
   const { jobId } = route.params;

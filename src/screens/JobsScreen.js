@@ -8,6 +8,7 @@ import { JOB_STATUS_TONES } from "../../theme/tones.js";
 import { AppText, Banner, Button, EmptyState, IconButton, List, Pill, Row, Screen } from "../components/index.js";
 import { useAccountState, useActions } from "../state/hooks.js";
 import { useAreaOpener } from "./shared/useAreaOpener.js";
+import { useFocusedState } from "./shared/useFocusedState.js";
 
 function JobRow({ record, onPress }) {
   const { job, areas } = record;
@@ -66,7 +67,7 @@ function useRecoveryOnLaunch(records) {
 
 export function JobsScreen({ navigation }) {
   const { syncWithServer } = useActions();
-  const records = sortByRecency(Object.values(useAccountState((state) => state.records)));
+  const records = sortByRecency(Object.values(useFocusedState((state) => state.records)));
   const isSyncing = useAccountState((state) => state.isSyncing);
   const [isPulling, setIsPulling] = useState(false);
   useRecoveryOnLaunch(records);

@@ -109,6 +109,6 @@ test("swiping an appliance deletes it after a confirmation", async ({ phone, aud
       [120, y + 30],
     ],
   ]);
-  await phone.pressControls("Delete Freezer", "Delete appliance");
+  await phone.pressControl("Delete appliance");
   await expect(phone.findText("No appliances declared.")).toBeVisible();
 });

@@ -183,7 +183,7 @@ for (const [variantName, options] of Object.entries(VARIANTS)) {
       await auditScreen(dashboard, "dashboard-users");
       await dashboard.openJobOf(auditor);
       await dashboard.findField("Show").selectOption("0");
-      for (const section of ["Overview", "Components", "Appliances", "Checks"]) {
+      for (const section of ["Overview", "Component list", "Appliances", "Checks"]) {
         await dashboard.pressControl(section);
         await auditScreen(dashboard, `dashboard-${section.toLowerCase()}`);
       }

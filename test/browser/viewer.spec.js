@@ -173,8 +173,9 @@ test("opening and closing 20 areas leaves three's geometry count where it began"
   for (const { area } of scans) {
     await dashboard.findField("Show").selectOption(area.id);
     await dashboard.pressControls("Observed", "Wireframe");
-    await expect.poll(readGeometryCount).toBeGreaterThan(initialCount);
+    await expect.poll(readGeometryCount).toBeGreaterThan(initialCount + 20);
   }
   await dashboard.findField("Show").selectOption("");
+  await dashboard.pressControl("Completed");
   await expect.poll(readGeometryCount).toBe(initialCount);
 });

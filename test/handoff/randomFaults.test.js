@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { hasReadableMesh } from "../../domain/report/warnings.js";
 import { WRITE_FAULTS } from "../support/testPhone.js";

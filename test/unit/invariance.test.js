@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { Matrix4 } from "three";
 import { expect, test } from "vitest";
 import { SAMPLE_ROOMS } from "../../dev/scanner/sampleHouse.js";

@@ -182,6 +182,16 @@ describe("the second area", () => {
   });
 });
 
+test("a rescan takes its area out of a failed handoff at once", async () => {
+  const { phone, startScan, scanWholeRoom } = await prepareScanner();
+  const { id, jobId } = await scanWholeRoom();
+  await phone.getActions().parkArea(jobId, id);
+  await Promise.all([phone.uploadAreas(jobId), advanceSeconds(1)]);
+  await startScan(id);
+  await advanceSeconds(0.1);
+  expect(phone.getRecord(jobId)).toMatchObject({ handoff: null, areas: [{ status: "scanning" }] });
+});
+
 test("a discarded rescan leaves the old scan as it was", async () => {
   const { startScan, scanWholeRoom } = await prepareScanner();
   const area = await scanWholeRoom();

@@ -73,6 +73,11 @@ describe("a tap", async () => {
     expect(tapCentre(openViewer(area), name)).toBe("Floor 1");
   });
 
+  test("passes through a bookcase that stands against a culled wall", async () => {
+    const objects = [{ category: "storage", position: [2.5, 2.8], size: [2, 2.1, 0.4] }];
+    expect(tapCentre(openViewer(await buildArea(buildRoom({ objects }))), "Storage 1")).toBe("Floor 1");
+  });
+
   test("just beside a small window picks it", () => {
     expect(tapCentre(openViewer(area), "Window 2", 14)).toBe("Window 2");
   });

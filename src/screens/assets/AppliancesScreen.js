@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { computeAssetWatts, sumAssetWatts } from "../../../domain/assets/assets.js";
@@ -5,30 +6,33 @@ import { getAssetName } from "../../../domain/assets/library.js";
 import { isAreaEditable } from "../../../domain/jobs/areas.js";
 import { isJobCancelled } from "../../../domain/jobs/record.js";
 import { formatWatts } from "../../../domain/units.js";
-import { AppText, Button, EmptyState, List, Row, RowGroup } from "../../components/index.js";
+import { AppText, Button, EmptyState, Icon, List, Row, RowGroup } from "../../components/index.js";
 import { JobScreen } from "../shared/JobScreen.js";
-import { useFocusedRecord } from "../shared/useFocusedRecord.js";
+import { useFocusedRecord } from "../shared/useFocusedState.js";
 import { useAssetDeletion } from "./useAssetDeletion.js";
+
+const renderDeleteIcon = () => (
+  <View className="justify-center bg-danger-tint px-8">
+    <Icon name="trash" color="danger-text" />
+  </View>
+);
 
 function AssetRow({ asset, isEditable, onEdit, onDelete }) {
   const makeAndModel = `${asset.make} ${asset.model}`.trim();
-  const renderDeleteAction = (progress, translation, swipeable) => (
-    <Button
-      tone="danger"
-      className="rounded-none"
-      label="Delete"
-      aria-label={`Delete ${getAssetName(asset)}`}
-      onPress={() => {
-        swipeable.close();
-        onDelete();
-      }}
-    />
-  );
+  const swipeableRef = useRef(null);
+
+  async function handleSwipe() {
+    await onDelete();
+    swipeableRef.current?.close();
+  }
+
   return (
     <Swipeable
+      ref={swipeableRef}
       enabled={isEditable}
       overshootRight={false}
-      renderRightActions={isEditable ? renderDeleteAction : undefined}
+      renderRightActions={renderDeleteIcon}
+      onSwipeableWillOpen={handleSwipe}
     >
       <View className="bg-surface">
         <Row

@@ -6,15 +6,15 @@ import { useActions, useDevice } from "../../state/hooks.js";
 import { useTask } from "../shared/useTask.js";
 
 function PhotoPreview({ jobId, photo }) {
-  const { readPhoto } = useActions();
+  const { readSealedFile } = useActions();
   const [uri, setUri] = useState();
   useEffect(() => {
     // A data URI keeps the decrypted photo off the disk.
-    Promise.resolve(photo.bytes ?? readPhoto(jobId, photo.path)).then(
+    Promise.resolve(photo.bytes ?? readSealedFile(jobId, photo.path)).then(
       (bytes) => setUri(`data:image/jpeg;base64,${encodeBase64(bytes)}`),
       () => setUri(null),
     );
-  }, [jobId, photo, readPhoto]);
+  }, [jobId, photo, readSealedFile]);
 
   if (uri === null) return <Banner tone="warning" message="This photo is lost. Retake or remove it." />;
   return (

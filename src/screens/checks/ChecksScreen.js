@@ -11,7 +11,7 @@ import { formatHeatLossFactors, formatTemperature, formatWatts } from "../../../
 import { AppText, Banner, Card, Row, RowGroup } from "../../components/index.js";
 import { useUnitSystem } from "../../state/hooks.js";
 import { JobScreen } from "../shared/JobScreen.js";
-import { useFocusedRecord } from "../shared/useFocusedRecord.js";
+import { useFocusedRecord } from "../shared/useFocusedState.js";
 
 const keepUnitsAttached = (text) => text.replace(/(\d) (?=[^×=])/g, "$1\u00a0");
 

@@ -5,7 +5,7 @@ import { describeReceipt } from "../../../domain/handoff/receipt.js";
 import { AppText, Banner, Card, EmptyState, List, Row, RowGroup } from "../../components/index.js";
 import { JobScreen } from "../shared/JobScreen.js";
 import { useAreaOpener } from "../shared/useAreaOpener.js";
-import { useFocusedRecord } from "../shared/useFocusedRecord.js";
+import { useFocusedRecord } from "../shared/useFocusedState.js";
 import { AreaReview } from "./AreaReview.js";
 import { HandoffPanel } from "./HandoffPanel.js";
 import { Totals } from "./Totals.js";

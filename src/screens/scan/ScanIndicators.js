@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { useStore } from "zustand";
 import { GOOD_COVERAGE_PCT, LOW_COVERAGE_PCT, PROMPTS } from "../../../domain/scan/guidance.js";
 import { locateCamera } from "../../../domain/scan/liveSummary.js";
-import { AppText, FadeIn, Frosted, Icon, Pill, PlanView, ProgressRing } from "../../components/index.js";
+import { AppText, FadeIn, FrostedPanel, Icon, Pill, PlanView, ProgressRing } from "../../components/index.js";
 import { playSuccessHaptic, playWarningHaptic } from "../../utils/haptics.js";
 
 const STATUS_PILLS = {
@@ -29,12 +29,12 @@ export function GuidancePrompt({ store }) {
   }, [prompt]);
   return (
     <FadeIn key={prompt.text} style={{ alignSelf: "center", maxWidth: "100%" }}>
-      <Frosted isDense role="status" className="flex-row items-center gap-2 px-4 py-3">
+      <FrostedPanel isDense role="status" className="flex-row items-center gap-2 px-4 py-3">
         <Icon name={prompt.icon} color={prompt.isUrgent ? "warning-text" : "primary-text"} />
         <AppText variant="strong" className="shrink">
           {prompt.text}
         </AppText>
-      </Frosted>
+      </FrostedPanel>
     </FadeIn>
   );
 }

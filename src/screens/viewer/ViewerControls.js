@@ -126,16 +126,7 @@ export function ViewerControls({
       <SegmentedControl label="Appearance" options={APPEARANCE_OPTIONS} {...bindView("appearance")} />
       {!area && <LevelPicker record={record} level={level} onLevelChange={onLevelChange} />}
       <View className="flex-row gap-2">
-        {area ? (
-          <SegmentedControl className="flex-1" label="Mesh" options={MESH_OPTIONS} {...bindView("mesh")} />
-        ) : (
-          <SegmentedControl
-            className="flex-1"
-            label="Projection"
-            options={PROJECTION_OPTIONS}
-            {...bindView("isPlan")}
-          />
-        )}
+        <SegmentedControl className="flex-1" label="Mesh" options={MESH_OPTIONS} {...bindView("mesh")} />
         <Button isCompact tone="neutral" label="Fit" className="px-4" onPress={onFit} />
         <IconButton
           className="rounded-control"
@@ -144,8 +135,16 @@ export function ViewerControls({
           onPress={() => setSheet({ kind: "list" })}
         />
       </View>
-      {(nextToCheck || (area && (canParkArea(area) || editableAreas.length > 0))) && (
-        <View className="flex-row gap-2">
+      {(!area || canParkArea(area) || editableAreas.length > 0) && (
+        <View className="flex-row items-center gap-2">
+          {!area && (
+            <SegmentedControl
+              className="flex-1"
+              label="Projection"
+              options={PROJECTION_OPTIONS}
+              {...bindView("isPlan")}
+            />
+          )}
           {nextToCheck && (
             <Button
               className="flex-1"

@@ -5,7 +5,7 @@ import { AREA_STATUS_LABELS, getReadOnlyReason } from "../../../domain/jobs/area
 import { listWarnings } from "../../../domain/report/warnings.js";
 import { formatCount } from "../../../domain/text.js";
 import { listLegendEntries } from "../../../scene/legend.js";
-import { MESH_UNAVAILABLE_NOTICE } from "../../../scene/views.js";
+import { describeObservedArea, MESH_UNAVAILABLE_NOTICE } from "../../../scene/views.js";
 import { AppText, Banner, Icon, StageHeader } from "../../components/index.js";
 import { useTask } from "../shared/useTask.js";
 import { AreaMenuButton } from "./AreaMenuButton.js";
@@ -52,13 +52,21 @@ function UndoBanner({ bulkChange, onBulkChange }) {
   );
 }
 
-function AreaNotices({ record, area, meshStatus }) {
+function MeshNotice({ viewer: { isMeshUnavailable, focusedArea, placedAreas }, view }) {
+  if (isMeshUnavailable && focusedArea?.scannedAt) return <Banner tone="warning" message={MESH_UNAVAILABLE_NOTICE} />;
+  return (
+    view.mesh === "observed" &&
+    placedAreas.length > 1 && <Banner tone="surface" message={describeObservedArea(focusedArea)} />
+  );
+}
+
+function AreaNotices({ record, area }) {
   const scanWarnings = listWarnings(area).filter(({ code }) => code === "low_coverage" || code === "tracking_lost");
-  const meshNotices = meshStatus === "unavailable" && area.scannedAt ? [MESH_UNAVAILABLE_NOTICE] : [];
+
   return (
     <>
       <Banner icon="lock-closed" tone="surface" message={getReadOnlyReason(record, area)} />
-      <Banner tone="warning" message={[...meshNotices, ...scanWarnings.map(({ message }) => message)].join(" ")} />
+      <Banner tone="warning" message={scanWarnings.map(({ message }) => message).join(" ")} />
     </>
   );
 }
@@ -90,7 +98,8 @@ export function ViewerHeader({
       onLayout={onLayout}
     >
       {bulkChange && <UndoBanner bulkChange={bulkChange} onBulkChange={onBulkChange} />}
-      {!isSheetOpen && area && <AreaNotices record={record} area={area} meshStatus={viewer.meshStatus} />}
+      {!isSheetOpen && area && <AreaNotices record={record} area={area} />}
+      {!isSheetOpen && <MeshNotice viewer={viewer} view={view} />}
       {!isSheetOpen && !bulkChange && <Legend entries={listLegendEntries(viewer, view)} />}
     </StageHeader>
   );

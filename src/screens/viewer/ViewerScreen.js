@@ -42,13 +42,17 @@ export function ViewerScreen({ route }) {
       ),
     [record.areas, areaId, level],
   );
-  const meshPath = area?.meshObservedPath;
-  const loadMesh = useMemo(
-    () => (areaId ? () => readObservedMesh(jobId, meshPath) : undefined),
-    [readObservedMesh, jobId, areaId, meshPath],
-  );
+  const loadMesh = (id) => readObservedMesh(jobId, findArea(record, id).meshObservedPath);
   const selection = sheet?.componentId ? sheet : null;
-  const viewer = useModelViewer({ areas, view, selection, viewport, palette, loadMesh });
+  const viewer = useModelViewer({
+    areas,
+    view,
+    selection,
+    viewport,
+    palette,
+    loadMesh,
+    fitKey: sheet?.kind === "suggestions",
+  });
 
   // Suggestions are hidden behind a form, so they are not recomputed on each save.
   const hasSelection = selection !== null;

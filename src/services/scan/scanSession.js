@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { RuleError } from "../../../domain/errors.js";
-import { getArea } from "../../../domain/jobs/areas.js";
+import { getArea, reopenArea } from "../../../domain/jobs/areas.js";
 import { createCapture } from "../../../domain/scan/capture.js";
 import { createPromptSelector } from "../../../domain/scan/guidance.js";
 import { summarizeCoverage } from "../../../domain/scan/liveSummary.js";
@@ -151,6 +151,8 @@ export function createScanSession({ scanner, jobStore, createId, worldMapFrame, 
 
   async function startScan() {
     const area = getArea(jobStore.getRecord(jobId), areaId);
+    // Otherwise an automatic upload retry could lock the area before this scan is saved.
+    if (area.status !== "scanning") await jobStore.updateRecord(jobId, (record) => reopenArea(record, areaId));
     // An interrupted first scan becomes the area's scan, so that it survives until this one is finished.
     if (area.autosave && !area.scannedAt) await recoverScan({ jobStore, createId }, jobId, areaId).catch(() => {});
     await startTracking();

@@ -13,5 +13,5 @@ export const createAssetActions = ({ jobStore, createId }) => ({
 
   deleteAsset: (jobId, asset) => jobStore.updateRecord(jobId, (record) => deleteAsset(record, asset)),
 
-  readPhoto: (jobId, path) => jobStore.readSealedFile(jobId, path),
+  readSealedFile: jobStore.readSealedFile,
 });

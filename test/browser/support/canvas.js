@@ -67,5 +67,7 @@ export async function dragFingers(page, paths) {
     });
   await sendTouches("touchStart", 0);
   for (let step = 1; step <= 10; step++) await sendTouches("touchMove", step / 10);
+  // Lifting at speed would start a fling, and Chromium suppresses the tap that ends one.
+  await page.waitForTimeout(150);
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }

@@ -11,7 +11,7 @@ const APP_DIRECTORY = `${ROOT_DIRECTORY}dev/dist`;
 // Chromium's reports of failed requests and of its software renderer, and fiber's use of a deprecated three class.
 const FOREIGN_CONSOLE_MESSAGES = /Failed to load resource|GL Driver Message|software WebGL|THREE\.Clock/;
 
-export const servePhoneApp = () =>
+const servePhoneApp = () =>
   express
     .Router()
     .get("/app", (req, res) => {

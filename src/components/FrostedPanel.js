@@ -4,7 +4,7 @@ import { mergeClasses } from "../../theme/classNames.js";
 import { RADII, SHADOWS } from "../../theme/tokens.js";
 
 /** A floating panel. `isDense` is for panels with body text. `className` styles the content, `style` the frame. */
-export function Frosted({ radius = RADII.panel, isDense = false, className, style, children, ...props }) {
+export function FrostedPanel({ radius = RADII.panel, isDense = false, className, style, children, ...props }) {
   return (
     <View style={{ borderRadius: radius, boxShadow: SHADOWS.panel, ...style }} {...props}>
       <BlurView intensity={45} style={[StyleSheet.absoluteFill, { borderRadius: radius, overflow: "hidden" }]} />
