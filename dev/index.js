@@ -14,7 +14,7 @@ const apiUrl = `${location.protocol}//${location.hostname}:${process.env.EXPO_PU
 const App = createApp({ ...createCommonAdapters(apiUrl), appLock, camera, files, keychain, scanner, ScannerView });
 
 // The dev panel's controls, for browser tests and the console.
-globalThis.sillmarkDev = { controls, scanner, files, listPathsUnder };
+globalThis.sillmarkDev = { controls, scanner, files, keychain, listPathsUnder };
 
 registerRootComponent(() => (
   <Workbench>

@@ -103,7 +103,7 @@ export function DevPanel({ frameNames, frameName, onFrameChange }) {
       />
       <SelectField
         label="Next scan"
-        options={settings.rooms.map((room) => room.name)}
+        options={settings.rooms.map(({ name, level }) => (level ? `${name} (level ${level})` : name))}
         selectedIndex={settings.roomIndex}
         onSelect={(roomIndex) => controls.setState({ roomIndex })}
       />

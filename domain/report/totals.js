@@ -5,6 +5,12 @@ import { computeRingsArea, doBoundsOverlap, intersectRings } from "../geometry/p
 import { compareStrings, formatCount } from "../text.js";
 import { getFootprint } from "./plan.js";
 
+const MAX_FLOOR_STEP_M = 1;
+
+// Stacked rooms share nothing, even if they were given the same level. A ceiling's origin is at its floor's height.
+const isSameStorey = (first, second) =>
+  Math.abs(first.geometry.transform[13] - second.geometry.transform[13]) < MAX_FLOOR_STEP_M;
+
 function listSharedAreas(surfaces) {
   // The larger surface keeps the shared part, whatever order the areas are listed in.
   const sorted = [...surfaces].sort(
@@ -15,7 +21,10 @@ function listSharedAreas(surfaces) {
     const { rings, bounds } = footprints[index];
     const largerRings = footprints
       .slice(0, index)
-      .filter((footprint) => doBoundsOverlap(footprint.bounds, bounds))
+      .filter(
+        (footprint, largerIndex) =>
+          doBoundsOverlap(footprint.bounds, bounds) && isSameStorey(sorted[largerIndex], surface),
+      )
       .flatMap((footprint) => footprint.rings);
     const overlapM2 = largerRings.length > 0 ? computeRingsArea(intersectRings(rings, largerRings)) : 0;
     if (overlapM2 <= 0) return [];

@@ -53,10 +53,13 @@ function selectSensorPrompt({ status, tracking, triangleCount }) {
 export function selectCoveragePrompt({ surfaceCoverage, hasOutline, hasOpenSide, unseenWallCount }) {
   const { wallsPct, floorPct, ceilingPct } = surfaceCoverage;
   if (!hasOutline || wallsPct < 30) return PROMPTS.start;
-  if (unseenWallCount > 0 && floorPct < SURFACE_TARGET_PCT && wallsPct < SURFACE_TARGET_PCT)
-    return PROMPTS.captureWalls;
-  if (ceilingPct < SURFACE_TARGET_PCT && ceilingPct <= floorPct) return PROMPTS.captureCeiling;
-  if (floorPct < SURFACE_TARGET_PCT) return PROMPTS.captureFloor;
+  const [needsWalls, needsFloor, needsCeiling] = [wallsPct, floorPct, ceilingPct].map(
+    (pct) => pct < SURFACE_TARGET_PCT,
+  );
+  if (unseenWallCount > 0 && needsWalls && needsFloor) return PROMPTS.captureWalls;
+  // Of the floor and the ceiling, the one that is further along is finished first.
+  if (needsCeiling && (!needsFloor || ceilingPct > floorPct)) return PROMPTS.captureCeiling;
+  if (needsFloor) return PROMPTS.captureFloor;
   if (unseenWallCount > 0) return PROMPTS.captureWalls;
   return hasOpenSide ? PROMPTS.openSide : PROMPTS.ready;
 }

@@ -114,13 +114,17 @@ describe("readiness", () => {
 
 describe("two 12 m² floors that overlap by 3 m²", () => {
   const [first] = unclassified.areas;
-  const buildSecond = (options) =>
-    buildArea(buildRoom({ outline: createRectangleOutline(3, 0, 7, 3) }), { frameId: first.frameId, ...options });
+  const buildSecond = ({ floorY, ...options }) =>
+    buildArea(buildRoom({ floorY, outline: createRectangleOutline(3, 0, 7, 3) }), {
+      frameId: first.frameId,
+      ...options,
+    });
 
   test.each([
     ["count the overlap once when aligned", {}, 21],
     ["count in full in different frames", { frameId: randomUUID() }, 24],
     ["count in full on different levels", { level: 1 }, 24],
+    ["count in full when one lies above the other on the same level", { floorY: 2.8 }, 24],
   ])("%s", async (name, options, areaM2) => {
     const { floor, ceiling } = computeTotals([first, await buildSecond(options)]);
     expect([floor.areaM2, ceiling.areaM2]).toEqual([areaM2, areaM2]);

@@ -1,24 +1,12 @@
 import { test as baseTest, expect } from "@playwright/test";
-import express from "express";
 import { getChromiumLaunchOptions } from "../../../dev/chromium.js";
-import { ROOT_DIRECTORY } from "../../../dev/server/expo.js";
 import { startTestServer } from "../../support/testServer.js";
 import { createDashboardDriver } from "./dashboardDriver.js";
 import { createPhoneDriver } from "./phoneDriver.js";
-
-const APP_DIRECTORY = `${ROOT_DIRECTORY}dev/dist`;
+import { servePhoneApp } from "./servePhoneApp.js";
 
 // Chromium's reports of failed requests and of its software renderer, and fiber's use of a deprecated three class.
 const FOREIGN_CONSOLE_MESSAGES = /Failed to load resource|GL Driver Message|software WebGL|THREE\.Clock/;
-
-const servePhoneApp = () =>
-  express
-    .Router()
-    .get("/app", (req, res) => {
-      res.removeHeader("Content-Security-Policy");
-      res.sendFile("index.html", { root: APP_DIRECTORY });
-    })
-    .use(express.static(APP_DIRECTORY, { index: false }));
 
 function collectProblems(page) {
   const problems = [];
