@@ -18,7 +18,9 @@ export function createJobLoader({ jobStore, jobIndex, signal, onChange }) {
       }
       await yieldIfDue();
     }
-    onChange({ unreadableJobCount: unreadableJobIds.size });
+    // One notification per batch; one per record would re-render the job list hundreds of times at launch.
+    const records = Object.fromEntries(jobStore.listRecords().map((record) => [record.job.id, record]));
+    onChange({ records, unreadableJobCount: unreadableJobIds.size });
   }
 
   return {

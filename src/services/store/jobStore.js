@@ -72,7 +72,7 @@ export function createJobStore({ device, accountDirectory, accountKey, onRecordC
       runExclusively(jobId, async (entry) => {
         entry.record = await entry.document.loadDocument();
         if (!entry.record) return;
-        onRecordChange(entry.record);
+
         await sealedFiles.deleteFiles(listUnreferenced(await sealedFiles.listPaths(entry.directoryPath), entry.record));
       }),
 
