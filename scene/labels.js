@@ -6,7 +6,15 @@ import { getShapeBounds } from "../domain/geometry/shapes.js";
 import { formatLength } from "../domain/units.js";
 import { isPartCulled } from "./cutaway.js";
 
-/** @typedef {{ id: string, text: string, tone: string, position: Vector3, repelFrom?: Vector3, part?: import("./parts.js").Part }} Label */
+/**
+ * @typedef {object} Label
+ * @property {string} id
+ * @property {string} text
+ * @property {string} tone
+ * @property {Vector3} position
+ * @property {Vector3} [repelFrom] The label is moved away from this point, so that it covers less of its part.
+ * @property {import("./parts.js").Part} [part] The label is hidden while this part is culled.
+ */
 
 export const LABEL_HEIGHT_PX = 22;
 
@@ -42,10 +50,12 @@ function findInteriorPoint({ component: { shape }, matrix }) {
   return new Vector3((crossings[index] + crossings[index + 1]) / 2, y, 0).applyMatrix4(matrix);
 }
 
+/** Of stacked levels only the top one is named, because a lower room's name would appear on the room above it. */
 export function listAreaLabels(placedAreas) {
+  const topLevel = Math.max(...placedAreas.filter(({ isAligned }) => isAligned).map(({ area }) => area.level));
   return placedAreas
-    .filter(({ parts }) => parts.length > 0)
-    .sort((first, second) => second.area.level - first.area.level)
+    .filter(({ area, parts, isAligned }) => parts.length > 0 && (area.level === topLevel || !isAligned))
+    .sort((first, second) => first.isAligned - second.isAligned)
     .map(({ area, parts, isAligned }) => {
       const characters = [...area.name];
       const name =
@@ -95,9 +105,9 @@ export function useProjectedLabels(labels, rig) {
   for (const label of labels) {
     if (label.part && isPartCulled(label.part, rig.camera.position)) continue;
     const projected = projectLabel(label, rig);
-    const { width } = rig.getViewport();
+    const { width, insets } = rig.getViewport();
     if (!label.repelFrom && (projected.x < 0 || projected.x > width)) continue;
-    projected.x = MathUtils.clamp(projected.x, projected.width / 2, width - projected.width / 2);
+    projected.x = MathUtils.clamp(projected.x, projected.width / 2, width - insets.right - projected.width / 2);
     const isOverlapping = visibleLabels.some(
       (other) =>
         Math.abs(other.x - projected.x) < (other.width + projected.width) / 2 &&

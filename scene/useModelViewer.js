@@ -55,8 +55,8 @@ export function useModelViewer({ areas, view, selection, viewport, palette, load
   const selectedPart = parts.find((part) => part.component.id === selection?.componentId);
 
   const [lastSelectedAreaId, setLastSelectedAreaId] = useState(null);
-  if (selectedPart && selectedPart.component.areaId !== lastSelectedAreaId)
-    setLastSelectedAreaId(selectedPart.component.areaId);
+  const selectedAreaId = selectedPart?.component.areaId;
+  if (selectedAreaId && selectedAreaId !== lastSelectedAreaId) setLastSelectedAreaId(selectedAreaId);
   const focusedArea = areas.find((area) => area.id === lastSelectedAreaId) ?? placedAreas[0]?.area ?? areas[0];
   const focusedAreaId = areas.length === 1 || view.mesh === "observed" ? focusedArea?.id : undefined;
   const meshLoad = useObservedMesh(model, focusedAreaId, loadMesh);
@@ -89,7 +89,7 @@ export function useModelViewer({ areas, view, selection, viewport, palette, load
     if (!selectedPart || !viewport) return;
     rig.revealPoints(selectedPart.corners, {
       direction: selection.shouldTurn && !view.isPlan ? getFacingDirection(selectedPart) : undefined,
-      contextPoints: listCorners(parts.filter((part) => part.component.areaId === selectedPart.component.areaId)),
+      contextPoints: listCorners(parts.filter((part) => part.component.areaId === selectedAreaId)),
     });
   });
   useLayoutEffect(() => revealSelection(), [selection, viewport]);

@@ -53,7 +53,7 @@ function ScopeSelect({ areas, scope, onChange }) {
       <option value="">Whole building</option>
       {groupAreasByLevel(areas).map(([level, levelAreas]) => (
         <optgroup key={level} label={formatLevel(level)}>
-          <option value={level}>{`${formatLevel(level)}, all areas`}</option>
+          <option value={level}>{formatLevel(level)}</option>
           {levelAreas.map((area) => (
             <option key={area.id} value={area.id}>
               {area.name}
@@ -142,9 +142,6 @@ export function ModelSection({ areas: allAreas }) {
           <SegmentedControl label="Appearance" options={APPEARANCE_OPTIONS} {...bindView("appearance")} />
           <SegmentedControl label="Mesh" options={MESH_OPTIONS} {...bindView("mesh")} />
           <SegmentedControl label="Projection" options={PROJECTION_OPTIONS} {...bindView("isPlan")} />
-          <Button tone="neutral" onClick={viewer.fitModel}>
-            Fit
-          </Button>
         </div>
         {view.mesh === "observed" && !isSingleArea && <Notice>{describeObservedArea(viewer.focusedArea)}</Notice>}
         {viewer.isMeshUnavailable && <Notice tone="warning">{MESH_UNAVAILABLE_NOTICE}</Notice>}
@@ -157,6 +154,9 @@ export function ModelSection({ areas: allAreas }) {
             onClick={selectAt}
           />
           <Legend entries={listLegendEntries(viewer, view)} />
+          <Button className="absolute left-3 top-3 rounded-full" tone="surface" onClick={viewer.fitModel}>
+            Fit
+          </Button>
           <Button
             className="absolute right-3 top-3 rounded-full"
             tone={view.isReviewFilterOn ? "filled" : "surface"}

@@ -5,7 +5,15 @@ import { isToCheck } from "../components/review.js";
 import { LOW_COVERAGE_PCT } from "../scan/guidance.js";
 import { formatCount } from "../text.js";
 
-/** @typedef {{ id: string, areaId: string, code: string, message: string, componentId?: string, assetId?: string }} Warning */
+/**
+ * @typedef {object} Warning
+ * @property {string} id
+ * @property {string} areaId
+ * @property {string} code
+ * @property {string} message
+ * @property {string} [componentId]
+ * @property {string} [assetId]
+ */
 
 export const WARNING_CODES = ["missing_file", "low_coverage", "tracking_lost", "unconfirmed_low_confidence"];
 

@@ -15,18 +15,21 @@
  *
  * @typedef {object} Scanner
  * @property {() => "supported" | "noLidar" | "notLinked"} getSupport
- * @property {(listeners: { onStatus: (status: ScannerStatus) => void, onError: (code: string) => void }) => () => void} subscribe
+ * @property {(listeners: { onStatus: (status: ScannerStatus) => void, onError: (code: string) => void }) => () => void}
+ *   subscribe
  * @property {(useWorldMap: boolean) => Promise<void>} startSession Starts tracking and clears the previous scan.
  * @property {() => Promise<void>} startCapture Starts room detection.
  * @property {() => Promise<void>} enableMesh
  * @property {(isPaused: boolean) => Promise<void>} setPaused
- * @property {(maxChunkCount: number) => Promise<import("../../domain/scan/capture.js").ScanChanges & { hasMore: boolean }>} takeChanges
+ * @property {(maxChunkCount: number) => Promise<import("../../domain/scan/capture.js").ScanChanges & { hasMore: boolean
+ *   }>} takeChanges
  * @property {() => Promise<boolean>} saveWorldMap Keeps the map in memory for the next startSession.
  * @property {() => Promise<void>} finishCapture The final room and mesh are then available from takeChanges.
  * @property {() => Promise<void>} stopSession
  *
  * @typedef {object} ScannerStatus
- * @property {"normal" | "initializing" | "relocalizing" | "excessiveMotion" | "insufficientFeatures" | "notAvailable"} trackingState
+ * @property {"normal" | "initializing" | "relocalizing" | "excessiveMotion" | "insufficientFeatures" | "notAvailable"}
+ *   trackingState
  * @property {string} instruction RoomPlan's coaching instruction.
  * @property {"nominal" | "fair" | "serious" | "critical"} thermalState
  * @property {boolean} isInterrupted
@@ -38,7 +41,8 @@
  * @typedef {object} Camera
  * @property {() => Promise<boolean>} requestPermission
  * @property {() => void} openSettings
- * @property {import("react").ComponentType<{ onReady: () => void }>} PhotoView Its ref has `takePhoto()`, which resolves to JPEG bytes.
+ * @property {import("react").ComponentType<{ onReady: () => void }>} PhotoView Its ref has `takePhoto()`, which
+ *   resolves to JPEG bytes.
  *
  * @typedef {object} Files Paths are relative to the app's document directory.
  * @property {(directoryPath: string) => Promise<string[]>} listNames Empty for a missing directory.
@@ -47,7 +51,8 @@
  * @property {(path: string) => Promise<number | null>} getSize null for a missing file.
  * @property {(path: string) => Promise<void>} deleteFile
  * @property {(directoryPath: string) => Promise<void>} deleteDirectory
- * @property {(path: string, url: string, options: { headers: object, signal: AbortSignal, onProgress: (sentBytes: number) => void }) => Promise<{ status: number, body: string }>} uploadFile
+ * @property {(path: string, url: string, options: { headers: object, signal: AbortSignal, onProgress: (sentBytes:
+ *   number) => void }) => Promise<{ status: number, body: string }>} uploadFile
  *
  * @typedef {object} Keychain Every call throws while the device is locked.
  * @property {(name: string) => Promise<string | null>} getItem

@@ -66,6 +66,42 @@ for (const [variantName, options] of Object.entries(VARIANTS)) {
       await phone.pressControl("Back");
       await phone.pressControl("Settings");
       await auditScreen(phone, "settings");
+      await phone.pressControl("App lock", "switch");
+      await context.setOffline(false);
+      await expect(phone.findByRole("switch", "App lock")).toBeChecked();
+      await phone.relaunchApp({ isKeychainLocked: true, isFaceRecognized: false });
+      await auditScreen(phone, "cannot-unlock");
+      await phone.setControls({ isKeychainLocked: false });
+      await phone.pressControl("Retry");
+      await auditScreen(phone, "app-lock");
+    });
+
+    test("the dashboard's empty, failing and long-text states are accessible", async ({ dashboard, server }) => {
+      const auditor = await server.addUser("auditor", {
+        displayName: "Équipe d'évaluation énergétique résidentielle de la Mauricie",
+      });
+      const job = await server.assignJob(auditor, { addressLabel: LONG_ADDRESS, plannedRooms: [LONG_ROOM_NAME] });
+      await server.sendRequest(`POST /jobs/${job.id}/mismatch`, {
+        user: auditor,
+        body: { note: "Le numéro est 12354." },
+      });
+      await dashboard.page.goto(`${server.url}/dashboard/password#expired`);
+      await dashboard.fillFields({ "New password": "a brand new password" });
+      await dashboard.pressControl("Set password");
+      await expect(dashboard.findText(/has expired/)).toBeVisible();
+      await auditScreen(dashboard, "dashboard-password");
+      await dashboard.signIn();
+      await dashboard.fillFields({ "Search jobs": "trinite" });
+      await auditScreen(dashboard, "dashboard-long-names");
+      await dashboard.fillFields({ "Search jobs": "nowhere" });
+      await expect(dashboard.findText(/^No job matches/)).toBeVisible();
+      await auditScreen(dashboard, "dashboard-empty");
+      await dashboard.openJobOf(auditor);
+      await auditScreen(dashboard, "dashboard-mismatch");
+      await dashboard.page.context().setOffline(true);
+      await dashboard.pressControl("Users", "link");
+      await expect(dashboard.findText(/can't be reached/)).toBeVisible();
+      await auditScreen(dashboard, "dashboard-offline");
     });
 
     test("the audit screens and the dashboard are accessible", async ({

@@ -1,7 +1,12 @@
 import { useState } from "react";
 import { useDiscardConfirmation, useLeaveGuard } from "../shared/useLeaveGuard.js";
 
-/** @typedef {{ kind: "form" | "cutOut" | "list" | "suggestions", componentId?: string, shouldTurn?: boolean }} SheetState */
+/**
+ * @typedef {object} SheetState
+ * @property {"form" | "cutOut" | "list" | "suggestions"} kind
+ * @property {string} [componentId]
+ * @property {boolean} [shouldTurn]
+ */
 
 /** @returns {SheetState} The form of a component that may be out of sight, so the model turns to it. */
 export const createTurningForm = (componentId) => ({ kind: "form", componentId, shouldTurn: true });

@@ -37,19 +37,19 @@ export function createUploadProgress(record, onChange) {
   };
   const updateTask = (key, getChanges) =>
     updateUpload({ tasks: replaceById(upload.tasks, key, (task) => ({ ...task, ...getChanges(task) })) });
-  const toDone = (task) => ({ ...task, state: "done", sentBytes: task.bytes, lastError: null });
+  const completeTask = (task) => ({ ...task, state: "done", sentBytes: task.bytes, lastError: null });
 
   return {
     markAttemptStarted: () => updateUpload({ phase: "sending", error: null, nextAttemptAtMs: null }),
     markReceived: (keys) =>
       updateUpload({
         tasks: upload.tasks.map((task) =>
-          keys.has(task.id) ? toDone(task) : { ...task, state: "pending", sentBytes: 0 },
+          keys.has(task.id) ? completeTask(task) : { ...task, state: "pending", sentBytes: 0 },
         ),
       }),
     markSending: (key) => updateTask(key, (task) => ({ state: "sending", attempts: task.attempts + 1 })),
     setSentBytes: (key, sentBytes) => updateTask(key, (task) => ({ sentBytes: Math.min(sentBytes, task.bytes) })),
-    markDone: (key) => updateTask(key, toDone),
+    markDone: (key) => updateTask(key, completeTask),
 
     /** `retryDelayMs` is undefined when no automatic attempt follows. */
     markAttemptFailed(error, retryDelayMs) {
