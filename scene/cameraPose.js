@@ -23,22 +23,26 @@ export function getBasis({ azimuth, polar }) {
   return { right, up: backward.clone().cross(right), backward };
 }
 
+function findMaxDot(points, direction) {
+  let max = -Infinity;
+  for (let index = 0; index < points.length; index++) {
+    const dot = points[index].dot(direction);
+    if (dot > max) max = dot;
+  }
+  return max;
+}
+
 /** Returns the closest pose, in the direction of `pose`, at which all `points` project inside `rect`. */
 export function fitPose(pose, points, rect) {
   const { right, up, backward } = getBasis(pose);
   const origin = points.reduce((sum, point) => sum.add(point), new Vector3()).divideScalar(points.length);
-  const offset = new Vector3();
 
   // Each point needs |lateral - shift| <= tangent * (distance - depth), which is linear in shift and distance.
   const solveAxis = (axis, sizePx) => {
     const tangent = sizePx / 2 / pose.focalLength;
-    let upper = -Infinity;
-    let lower = Infinity;
-    for (const point of points) {
-      offset.subVectors(point, origin);
-      upper = Math.max(upper, offset.dot(axis) + tangent * offset.dot(backward));
-      lower = Math.min(lower, offset.dot(axis) - tangent * offset.dot(backward));
-    }
+    const measureExtent = (direction) => findMaxDot(points, direction) - origin.dot(direction);
+    const upper = measureExtent(axis.clone().addScaledVector(backward, tangent));
+    const lower = -measureExtent(axis.clone().negate().addScaledVector(backward, tangent));
     return { shift: (upper + lower) / 2, distance: (upper - lower) / (2 * tangent) };
   };
   const horizontal = solveAxis(right, rect.width);

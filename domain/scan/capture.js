@@ -7,7 +7,7 @@ import { encodeCompletedGlb } from "./completedGlb.js";
 import { createCoverageMeter } from "./coverage.js";
 import { cropChunks } from "./crop.js";
 import { quantizeChunk } from "./meshChunk.js";
-import { getChunkSamples } from "./meshSamples.js";
+import { attachSamples } from "./meshSamples.js";
 import { encodeObservedGlb } from "./observedGlb.js";
 import { parseRoom } from "./parseRoom.js";
 import { buildShell } from "./shell.js";
@@ -55,8 +55,16 @@ export function createCapture({ maxMeshBytes = LIMITS.meshBytes } = {}) {
     else chunksById.delete(id);
   }
 
+  async function addChunks(id, unsampledChunks, yieldIfDue) {
+    const chunks = [];
+    for (const chunk of unsampledChunks) chunks.push(await attachSamples(chunk, yieldIfDue));
+    setChunks(id, chunks);
+  }
+
   return {
-    setChunks,
+    addChunks,
+    /** Puts back chunks that getChunksById returned earlier. */
+    restoreChunks: setChunks,
     getRoomJson: () => roomJson,
     getChunksById: () => new Map(chunksById),
     countTriangles: () => sumBy(listChunks(), (chunk) => chunk.indices.length / 3),
@@ -69,10 +77,7 @@ export function createCapture({ maxMeshBytes = LIMITS.meshBytes } = {}) {
     async applyChanges(changes, yieldIfDue = createTimeSlicer()) {
       for (const id of changes.removedChunkIds ?? []) setChunks(id, []);
       for (const scannerChunk of changes.chunks ?? []) {
-        const chunks = quantizeChunk(scannerChunk);
-        chunks.forEach(getChunkSamples);
-        setChunks(scannerChunk.id, chunks);
-        await yieldIfDue();
+        await addChunks(scannerChunk.id, quantizeChunk(scannerChunk), yieldIfDue);
       }
       if (typeof changes.roomJson !== "string" || changes.roomJson === roomJson) return;
       const elements = parseRoom(changes.roomJson);

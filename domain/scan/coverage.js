@@ -3,7 +3,6 @@ import { computeBounds, createRectangle } from "../geometry/polygons.js";
 import { convertPoints, isCoplanar, listBoxCorners, projectFaces } from "../geometry/shapes.js";
 import { createLevelPlane } from "./ceiling.js";
 import { createFaceTarget, measureFaceEvidence, OBSERVED_DISTANCE_M } from "./faceEvidence.js";
-import { getChunkSamples } from "./meshSamples.js";
 import { buildCeilings } from "./shell.js";
 
 /**
@@ -73,7 +72,7 @@ async function findMeshCeilingHeight(chunks, floorY, yieldIfDue) {
   const sampleCounts = new Map();
   for (const chunk of chunks) {
     const { 1: scaleX, 5: scaleY, 9: scaleZ, 13: originY } = chunk.transform;
-    const samples = getChunkSamples(chunk);
+    const { samples } = chunk;
     for (let offset = 0; offset < samples.length; offset += 3) {
       const worldY = scaleX * samples[offset] + scaleY * samples[offset + 1] + scaleZ * samples[offset + 2] + originY;
       if (worldY - floorY < MIN_CEILING_HEIGHT_M) continue;

@@ -2,7 +2,6 @@ import { offsetRings } from "../geometry/polygons.js";
 import { toMatrix } from "../geometry/shapes.js";
 import { createGrid } from "./grid.js";
 import { filterTriangles, POSITION_STRIDE } from "./meshChunk.js";
-import { getChunkSamples } from "./meshSamples.js";
 
 const CROP_MARGIN_M = 0.4;
 const MASK_CELL_SIZE_M = 0.1;
@@ -35,7 +34,7 @@ export async function cropChunks(chunks, shell, yieldIfDue) {
   for (const chunk of chunks) {
     const toPlanMatrix = toMatrix(chunk.transform).premultiply(worldToPlan);
     // The samples classify most chunks as wholly inside or outside without a pass over their vertices.
-    const sampleMask = maskPoints(getChunkSamples(chunk), 3, toPlanMatrix, grid);
+    const sampleMask = maskPoints(chunk.samples, 3, toPlanMatrix, grid);
     if (!sampleMask.includes(0)) {
       croppedChunks.push(chunk);
     } else if (sampleMask.includes(1)) {

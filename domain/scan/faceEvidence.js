@@ -3,7 +3,7 @@ import { memoizeByIdentity } from "../collections.js";
 import { computeRingsArea, offsetRings } from "../geometry/polygons.js";
 import { computeFacePlane, toMatrix, transformPoints } from "../geometry/shapes.js";
 import { createGrid, fillRing, mergeCells } from "./grid.js";
-import { getChunkSamples, getChunkWorldBox } from "./meshSamples.js";
+import { getChunkWorldBox } from "./meshSamples.js";
 
 export const OBSERVED_DISTANCE_M = 0.15;
 
@@ -21,7 +21,7 @@ function findObservedCells({ grid, plane, worldToLocal, minDepth, maxDepth }, ch
   const margin = EDGE_MARGIN_M;
   const maxX = minX + cellWidth * columnCount;
   const maxY = minY + cellHeight * rowCount;
-  const samples = getChunkSamples(chunk);
+  const { samples } = chunk;
   const cellIndices = new Set();
   // The matrix product is inlined: Vector3.applyMatrix4 costs several times as much without a JIT.
   for (let offset = 0, length = samples.length; offset < length; offset += 3) {
@@ -66,7 +66,7 @@ export function createFaceTarget(transform, face, { hiddenRings = [], insetM = 0
     cellAreaM2: grid.cellWidth * grid.cellHeight * slopeFactor * insetFactor,
     expectedCellCount: grid.cells.reduce((count, cell) => count + cell, 0),
     getObservedCells: memoizeByIdentity((chunk) =>
-      worldBox.intersectsBox(getChunkWorldBox(chunk)) ? findObservedCells(projection, chunk) : [],
+      worldBox.intersectsBox(getChunkWorldBox(chunk)) ? findObservedCells(projection, chunk) : null,
     ),
   };
 }
@@ -78,7 +78,7 @@ export async function measureFaceEvidence(target, chunks, yieldIfDue) {
   let observedCellCount = 0;
   for (const chunk of chunks) {
     const cellIndices = getObservedCells(chunk);
-    if (cellIndices.length === 0) continue;
+    if (cellIndices === null) continue;
     for (let index = 0; index < cellIndices.length; index++) {
       observedCellCount += unobservedCells[cellIndices[index]];
       unobservedCells[cellIndices[index]] = 0;

@@ -14,6 +14,7 @@ import { toMatrix } from "../geometry/shapes.js";
  * @property {Uint16Array} indices
  * @property {number[]} min Lower bounds of `positions`.
  * @property {number[]} max Upper bounds of `positions`.
+ * @property {Uint16Array} [samples] Present while the chunk is part of a capture.
  */
 
 // glTF requires each vertex to start on a 4-byte boundary.

@@ -7,6 +7,7 @@ import { POSITION_STRIDE } from "./meshChunk.js";
 // Lengths in this module are quantized millimetres.
 const VOXEL_SIZE = 64;
 const MAX_UNDIVIDED_EDGE = 110;
+const INDICES_PER_BATCH = 3000;
 
 // Packs three 10-bit voxel coordinates; shifting by 6 divides by VOXEL_SIZE.
 const toVoxelKey = (x, y, z) => (x >> 6) | ((y >> 6) << 10) | ((z >> 6) << 20);
@@ -43,7 +44,8 @@ function sampleTriangle(positions, apex, left, right, addSample) {
   }
 }
 
-function collectLocalSamples({ positions, indices }) {
+/** Returns a function that samples the triangles `indices`, and the array that it appends coordinates to. */
+function createSampler(positions) {
   const vertexKeys = new Int32Array(positions.length / POSITION_STRIDE);
   for (let vertex = 0, offset = 0; offset < positions.length; vertex++, offset += 4) {
     vertexKeys[vertex] = toVoxelKey(positions[offset], positions[offset + 1], positions[offset + 2]);
@@ -59,32 +61,42 @@ function collectLocalSamples({ positions, indices }) {
   const addVertex = (offset) => addSample(positions[offset], positions[offset + 1], positions[offset + 2]);
   const maxSquaredEdge = MAX_UNDIVIDED_EDGE ** 2;
 
-  for (let offset = 0, length = indices.length; offset < length; offset += 3) {
-    const a = indices[offset];
-    const b = indices[offset + 1];
-    const c = indices[offset + 2];
-    const keyA = vertexKeys[a];
-    const keyB = vertexKeys[b];
-    const keyC = vertexKeys[c];
-    if (!occupiedKeys.has(keyA)) addVertex(a * 4);
-    if (keyA === keyB && keyA === keyC) continue;
-    if (!occupiedKeys.has(keyB)) addVertex(b * 4);
-    if (!occupiedKeys.has(keyC)) addVertex(c * 4);
+  function sampleTriangles(indices) {
+    for (let offset = 0, length = indices.length; offset < length; offset += 3) {
+      const a = indices[offset];
+      const b = indices[offset + 1];
+      const c = indices[offset + 2];
+      const keyA = vertexKeys[a];
+      const keyB = vertexKeys[b];
+      const keyC = vertexKeys[c];
+      if (!occupiedKeys.has(keyA)) addVertex(a * 4);
+      if (keyA === keyB && keyA === keyC) continue;
+      if (!occupiedKeys.has(keyB)) addVertex(b * 4);
+      if (!occupiedKeys.has(keyC)) addVertex(c * 4);
 
-    const edgeAB = keyA === keyB ? 0 : measureSquaredEdge(positions, a * 4, b * 4);
-    const edgeBC = keyB === keyC ? 0 : measureSquaredEdge(positions, b * 4, c * 4);
-    const edgeCA = keyC === keyA ? 0 : measureSquaredEdge(positions, c * 4, a * 4);
-    if (edgeAB <= maxSquaredEdge && edgeBC <= maxSquaredEdge && edgeCA <= maxSquaredEdge) continue;
-    // Rows parallel to the shortest edge keep the sample count of a thin triangle proportional to its length.
-    if (edgeBC <= edgeAB && edgeBC <= edgeCA) sampleTriangle(positions, a * 4, b * 4, c * 4, addSample);
-    else if (edgeCA <= edgeAB) sampleTriangle(positions, b * 4, c * 4, a * 4, addSample);
-    else sampleTriangle(positions, c * 4, a * 4, b * 4, addSample);
+      const edgeAB = keyA === keyB ? 0 : measureSquaredEdge(positions, a * 4, b * 4);
+      const edgeBC = keyB === keyC ? 0 : measureSquaredEdge(positions, b * 4, c * 4);
+      const edgeCA = keyC === keyA ? 0 : measureSquaredEdge(positions, c * 4, a * 4);
+      if (edgeAB <= maxSquaredEdge && edgeBC <= maxSquaredEdge && edgeCA <= maxSquaredEdge) continue;
+      // Rows parallel to the shortest edge keep the sample count of a thin triangle proportional to its length.
+      if (edgeBC <= edgeAB && edgeBC <= edgeCA) sampleTriangle(positions, a * 4, b * 4, c * 4, addSample);
+      else if (edgeCA <= edgeAB) sampleTriangle(positions, b * 4, c * 4, a * 4, addSample);
+      else sampleTriangle(positions, c * 4, a * 4, b * 4, addSample);
+    }
   }
-  return coordinates;
+
+  return { sampleTriangles, coordinates };
 }
 
-/** Returns flat x, y, z coordinates, in the chunk's quantized space, spread evenly over its triangles. */
-export const getChunkSamples = memoizeByIdentity((chunk) => new Uint16Array(collectLocalSamples(chunk)));
+/** Returns the chunk with `samples`: flat x, y, z coordinates in its quantized space, spread evenly over its triangles. */
+export async function attachSamples(chunk, yieldIfDue) {
+  const { sampleTriangles, coordinates } = createSampler(chunk.positions);
+  for (let offset = 0; offset < chunk.indices.length; offset += INDICES_PER_BATCH) {
+    await yieldIfDue();
+    sampleTriangles(chunk.indices.subarray(offset, offset + INDICES_PER_BATCH));
+  }
+  return { ...chunk, samples: new Uint16Array(coordinates) };
+}
 
 export const getChunkWorldBox = memoizeByIdentity((chunk) =>
   new Box3(new Vector3(...chunk.min), new Vector3(...chunk.max)).applyMatrix4(toMatrix(chunk.transform)),

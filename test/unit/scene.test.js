@@ -147,6 +147,6 @@ describe("an area in another frame", async () => {
   });
 
   test("is labelled as not aligned", () => {
-    expect(listAreaLabels(placedAreas).map((label) => label.text)).toEqual(["Room", "Shed · not aligned"]);
+    expect(listAreaLabels(placedAreas).map((label) => label.text)).toEqual(["Shed · not aligned", "Room"]);
   });
 });

@@ -58,7 +58,7 @@ export function createAutosaver({ jobStore, jobId, areaId, capture }) {
     /** Puts the autosaved chunks back into a capture whose mesh has collapsed. Returns whether it had. */
     restoreCollapsedMesh() {
       if (!hasMeshCollapsed()) return false;
-      saved.chunksById.forEach((chunks, id) => capture.setChunks(id, chunks));
+      saved.chunksById.forEach((chunks, id) => capture.restoreChunks(id, chunks));
       return true;
     },
   };

@@ -3,6 +3,7 @@ import { applyScan, getArea, parkArea, updateArea } from "../../../domain/jobs/a
 import { createCapture } from "../../../domain/scan/capture.js";
 import { encodeCompletedGlb } from "../../../domain/scan/completedGlb.js";
 import { decodeObservedGlb } from "../../../domain/scan/observedGlb.js";
+import { createTimeSlicer } from "../../../domain/timeSlicer.js";
 
 const sealIfPresent = async (sealFile, bytes) => bytes && (await sealFile(bytes)).path;
 
@@ -29,7 +30,7 @@ export async function recoverScan(services, jobId, areaId) {
   const capture = createCapture();
   for (const [id, path] of Object.entries(chunkPaths)) {
     const bytes = await readIfIntact(path);
-    if (bytes) capture.setChunks(id, decodeObservedGlb(bytes));
+    if (bytes) await capture.addChunks(id, decodeObservedGlb(bytes), createTimeSlicer());
   }
   const roomBytes = roomPath && (await readIfIntact(roomPath));
   if (roomBytes) await capture.applyChanges({ roomJson: new TextDecoder().decode(roomBytes) });
