@@ -81,6 +81,8 @@ export function createCapture({ maxMeshBytes = LIMITS.meshBytes } = {}) {
       }
       if (typeof changes.roomJson !== "string" || changes.roomJson === roomJson) return;
       const elements = parseRoom(changes.roomJson);
+      // A failed capture can end with an empty room, which must not replace the last live one.
+      if (elements.length === 0) return;
       await yieldIfDue();
       measureShell = createCoverageMeter(buildShell(elements));
       roomJson = changes.roomJson;

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { SAMPLE_ROOMS } from "../../dev/scanner/sampleHouse.js";
 import { scanRoom } from "../../dev/scanner/scanRoom.js";
 import { parseRoom } from "../../domain/scan/parseRoom.js";
-import { buildArea, buildRoom, getComponent, listOfType, sumGrossArea } from "../support/builders.js";
+import { buildArea, buildRoom, buildScan, getComponent, listOfType, sumGrossArea } from "../support/builders.js";
 
 /** Returns a copy of `element` with another width, moved along world X. */
 const copyElement = (element, widthM, shiftX) => ({
@@ -94,6 +94,12 @@ describe("a room without a detected floor", () => {
     const area = await buildEditedArea((room) => Object.assign(room, { floors: [], walls: room.walls.slice(0, 1) }));
     expect(area.coveragePct).toBe(0);
   });
+});
+
+test("an empty final room does not replace the live room", async () => {
+  const { capture } = await buildScan();
+  await capture.applyChanges({ roomJson: JSON.stringify({ walls: [] }) });
+  expect((await capture.measureCoverage()).walls).toHaveLength(4);
 });
 
 describe("unusual elements", () => {
