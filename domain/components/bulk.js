@@ -1,13 +1,11 @@
 import { getSuggestedAssetType } from "../assets/library.js";
-import { editArea, isAreaEditable } from "../jobs/areas.js";
+import { editArea, listEditableAreas } from "../jobs/areas.js";
 import { pickValidAttributes } from "./attributes.js";
 import { listAreaComponents } from "./measure.js";
 import { isToCheck } from "./review.js";
 import { isHorizontalType } from "./types.js";
 
 /** @typedef {{ id: string, attributes?: object, confirmed?: boolean }} ComponentPatch */
-
-export const listEditableAreas = (record, areas) => areas.filter((area) => isAreaEditable(record, area));
 
 /** Builds a patch that sets `attributes`, and confirms the component unless it is still to check. */
 export const createAnswerPatch = (component, attributes) => ({

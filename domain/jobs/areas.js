@@ -69,6 +69,8 @@ export const getReadOnlyReason = (record, area) =>
 
 export const isAreaEditable = (record, area) => getReadOnlyReason(record, area) === null;
 
+export const listEditableAreas = (record, areas) => areas.filter((area) => isAreaEditable(record, area));
+
 // A manifest is frozen, so changing one of its areas invalidates the whole local handoff.
 function releaseArea(record, areaId) {
   const lockReason = getLockReason(record, getArea(record, areaId));

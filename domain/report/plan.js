@@ -1,5 +1,6 @@
 import { memoizeByIdentity } from "../collections.js";
 import { listActiveComponents } from "../components/measure.js";
+import { isCutOutType } from "../components/types.js";
 import { computeBounds } from "../geometry/polygons.js";
 import { isUpright, projectBaseline, projectFaces, WORLD_PLAN } from "../geometry/shapes.js";
 import { isUnderObserved } from "../scan/coverage.js";
@@ -31,7 +32,7 @@ export const buildPlan = memoizeByIdentity((components) => {
   return {
     floorRings: floors.flatMap((floor) => projectFaces(floor.shape, planTransform)),
     segments: listActiveComponents(components)
-      .filter(({ type, shape }) => ["wall", "window", "door", "opening"].includes(type) && isUpright(shape))
+      .filter(({ type, shape }) => (type === "wall" || isCutOutType(type)) && isUpright(shape))
       .map((component) => ({
         kind: component.type === "wall" && isUnderObserved(component) ? "unseen" : component.type,
         points: projectBaseline(component.shape, planTransform),

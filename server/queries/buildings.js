@@ -1,7 +1,7 @@
 import { requireFound } from "../errors.js";
 import { getJob } from "./jobs.js";
 
-export const listReceivedAreas = (database, jobId) => database("areas").where({ jobId }).orderBy(["createdAt", "id"]);
+const listReceivedAreas = (database, jobId) => database("areas").where({ jobId }).orderBy(["createdAt", "id"]);
 
 export const getReceivedArea = async (database, id) => requireFound(await database("areas").where({ id }).first());
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { computeAssetWatts, sumAssetWatts } from "../../../domain/assets/assets.js";
 import { getAssetName } from "../../../domain/assets/library.js";
-import { isAreaEditable } from "../../../domain/jobs/areas.js";
+import { listEditableAreas } from "../../../domain/jobs/areas.js";
 import { isJobCancelled } from "../../../domain/jobs/record.js";
 import { formatWatts } from "../../../domain/units.js";
 import { AppText, Button, EmptyState, Icon, List, Row, RowGroup } from "../../components/index.js";
@@ -51,7 +51,7 @@ export function AppliancesScreen({ navigation, route }) {
   const record = useFocusedRecord(jobId);
   const confirmAndDelete = useAssetDeletion(jobId);
   const assets = record.areas.flatMap((area) => area.assets);
-  const editableAreaIds = record.areas.filter((area) => isAreaEditable(record, area)).map((area) => area.id);
+  const editableAreaIds = listEditableAreas(record, record.areas).map((area) => area.id);
 
   function renderFooter() {
     if (editableAreaIds.length > 0) {

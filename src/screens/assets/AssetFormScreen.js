@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { findAssetType, getAssetName } from "../../../domain/assets/library.js";
-import { listEditableAreas } from "../../../domain/components/bulk.js";
-import { getArea, getReadOnlyReason } from "../../../domain/jobs/areas.js";
+import { getArea, getReadOnlyReason, listEditableAreas } from "../../../domain/jobs/areas.js";
 import { assetFormSchema } from "../../../domain/schemas/assets.js";
 import { Banner, Button, ChoiceField, Row, RowGroup, Screen } from "../../components/index.js";
 import { useActions, useJobRecord } from "../../state/hooks.js";

@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { listEditableAreas } from "../../../domain/components/bulk.js";
 import { previewEdit } from "../../../domain/components/edit.js";
 import {
   createComponentFormSchema,
@@ -10,7 +9,7 @@ import {
 } from "../../../domain/components/form.js";
 import { findComponent } from "../../../domain/components/measure.js";
 import { findNextToCheck, getReviewProgress } from "../../../domain/components/review.js";
-import { getReadOnlyReason } from "../../../domain/jobs/areas.js";
+import { getReadOnlyReason, listEditableAreas } from "../../../domain/jobs/areas.js";
 import { formatCount } from "../../../domain/text.js";
 import { Banner, Button, Sheet } from "../../components/index.js";
 import { useActions, useUnitSystem } from "../../state/hooks.js";

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { ScrollView, View } from "react-native";
-import { listEditableAreas } from "../../../domain/components/bulk.js";
 import { countToCheck, findNextToCheck } from "../../../domain/components/review.js";
-import { canParkArea, groupAreasByLevel, isAreaEditable } from "../../../domain/jobs/areas.js";
+import { canParkArea, groupAreasByLevel, isAreaEditable, listEditableAreas } from "../../../domain/jobs/areas.js";
 import { formatLevel } from "../../../domain/text.js";
 import { APPEARANCE_OPTIONS, MESH_OPTIONS, PROJECTION_OPTIONS } from "../../../scene/views.js";
 import { Banner, Button, IconButton, Overlay, SegmentedControl, StageFooter } from "../../components/index.js";

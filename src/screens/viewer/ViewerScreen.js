@@ -1,8 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import { listEditableAreas } from "../../../domain/components/bulk.js";
 import { listSuggestions } from "../../../domain/components/suggestions.js";
-import { findArea } from "../../../domain/jobs/areas.js";
+import { findArea, listEditableAreas } from "../../../domain/jobs/areas.js";
 import { listAreaLabels, listDimensionLabels, listSuggestionLabels } from "../../../scene/labels.js";
 import { useModelViewer } from "../../../scene/useModelViewer.js";
 import { DEFAULT_VIEW } from "../../../scene/views.js";
@@ -23,13 +22,13 @@ const SHEETS = { form: ComponentForm, cutOut: CutOutForm, list: ComponentList, s
 
 /** Shows one area, or the whole building when the route has no `areaId`. */
 export function ViewerScreen({ route }) {
-  const { jobId, areaId, componentId, isReviewFilterOn = false } = route.params;
+  const { jobId, areaId, componentId } = route.params;
   const record = useJobRecord(jobId);
   const area = findArea(record, areaId);
   const unitSystem = useUnitSystem();
   const palette = usePalette();
   const { readObservedMesh } = useActions();
-  const [view, setView] = useState({ ...DEFAULT_VIEW, isReviewFilterOn });
+  const [view, setView] = useState(DEFAULT_VIEW);
   const [level, setLevel] = useState(null);
   const [bulkChange, setBulkChange] = useState(null);
   const { sheet, ...sheetControls } = useViewerSheet(componentId);

@@ -1,5 +1,6 @@
 import { RuleError } from "../../../domain/errors.js";
 import { createManifest, listAreaFiles } from "../../../domain/handoff/bundle.js";
+import { REQUIRED_FILE_KINDS } from "../../../domain/handoff/fileKeys.js";
 import { beginHandoff, listSendableAreas } from "../../../domain/jobs/handoff.js";
 import { LIMITS } from "../../../domain/limits.js";
 import { hasReadableMesh } from "../../../domain/report/warnings.js";
@@ -39,7 +40,7 @@ export async function checkAreaFiles(jobStore, jobId) {
 function takeWithinLimits(areas) {
   let fileCount = 0;
   return areas.slice(0, LIMITS.areasPerHandoff).filter((area) => {
-    fileCount += 3 + area.assets.length;
+    fileCount += REQUIRED_FILE_KINDS.length + area.assets.length;
     return fileCount <= MAX_FILES_PER_HANDOFF;
   });
 }
